@@ -1,0 +1,44 @@
+/** The one write path: a transaction, then the rules, then the store, the reminders and the outside surfaces. */
+import { dequal } from 'dequal';
+import { loadRecords } from '@/db/records';
+import type { Db } from '@/db/sql';
+import { reminderMarks } from '@/db/tables';
+import { marksOf, planReminders } from '@/rules/reminderPlan';
+import { evaluate } from '@/rules/situation';
+import { readClock } from '@/services/clock';
+import { writeDatabase } from '@/services/database';
+import type { Present } from '@/types/time';
+import { showEvaluated } from './app';
+import { type Publication, publishOutputs } from './outputs';
+import { loadPreferences, usePreferences } from './preferences';
+
+type Write<T> = (db: Db, present: Present) => Promise<T>;
+
+const assess = async (db: Db, present: Present): Promise<Publication> => {
+  const records = await loadRecords(db, present.now);
+  const situation = evaluate(records, present);
+  const plan = planReminders(records, situation, present, usePreferences.getState().showPillCounter);
+  const marks = marksOf(plan);
+  if (!dequal(new Set(marks), new Set(records.marks))) {
+    await reminderMarks.remove(db);
+    await reminderMarks.put(db, marks);
+  }
+  return { records, situation, plan, present };
+};
+
+const run = async <T>(write: Write<T> | null): Promise<T> => {
+  await loadPreferences();
+  const { result, publication } = await writeDatabase(async (db) => {
+    const present = readClock();
+    return { result: await write?.(db, present), publication: await assess(db, present) };
+  });
+  showEvaluated(publication.records, publication.situation, publication.present, write !== null);
+  publishOutputs(publication);
+  return result as T;
+};
+
+/** Resolves once the write is committed and shown. If it rejects, nothing has changed. */
+export const commit = <T>(write: Write<T>): Promise<T> => run(write);
+
+/** Reads the records again and replans: at launch, on return to the foreground, on a new day or zone. */
+export const refresh = (): Promise<void> => run<void>(null);

@@ -1,0 +1,64 @@
+/** Commands that set a medication up, hide it and keep its pill count. */
+import { addToPillCount, loadRegimenAround, storeRegimen } from '@/db/regimens';
+import type { Db } from '@/db/sql';
+import { medications, refills } from '@/db/tables';
+import { timesAreSpaced } from '@/rules/daily';
+import { draftOf, hiddenRegimen, savedRegimen } from '@/rules/setUp';
+import { t } from '@/services/i18n';
+import { newId } from '@/services/ids';
+import type { MedicationDraft, MedicationKind } from '@/types/medication';
+import type { Present } from '@/types/time';
+import { commit } from './commit';
+import { Refusal, requireFound } from './refusal';
+
+export type MedicationChanges = Partial<Omit<MedicationDraft, 'kind'>>;
+
+/** For use inside a `commit`. */
+export const writeMedication = async (
+  db: Db,
+  present: Present,
+  kind: MedicationKind,
+  changes: MedicationChanges,
+): Promise<void> => {
+  const before = await loadRegimenAround(db, kind, present.now);
+  const draft = { ...draftOf(kind, before), ...changes };
+  if (!timesAreSpaced(draft.times)) throw new Refusal(t('common.errors.timesTooClose'), 'times');
+  await storeRegimen(db, before, savedRegimen(before, draft, present));
+};
+
+/** For use inside a `commit`. */
+export const writeHidden = async (db: Db, present: Present, kind: MedicationKind): Promise<void> => {
+  const before = await loadRegimenAround(db, kind, present.now);
+  if (before) await storeRegimen(db, before, hiddenRegimen(before, present));
+};
+
+/**
+ * Sets a medication up, or changes the fields given, and shows it. Pass `pillsLeft` only when the
+ * user changed it, or a dose confirmed while the form was open would be counted back in.
+ */
+export const saveMedication = (kind: MedicationKind, changes: MedicationChanges): Promise<void> =>
+  commit((db, present) => writeMedication(db, present, kind, changes));
+
+export const showMedication = (kind: MedicationKind): Promise<void> => saveMedication(kind, {});
+
+export const hideMedication = (kind: MedicationKind): Promise<void> =>
+  commit((db, present) => writeHidden(db, present, kind));
+
+/** Returns the refill's id, for `deleteRefill`. */
+export const addRefill = (medication: MedicationKind, pills: number): Promise<string> =>
+  commit(async (db, { now }) => {
+    const id = newId();
+    await refills.put(db, [{ id, medication, pills, addedAt: now }]);
+    await addToPillCount(db, medication, pills);
+    return id;
+  });
+
+export const deleteRefill = (id: string): Promise<void> =>
+  commit(async (db) => {
+    const refill = requireFound(await refills.first(db, 'WHERE id = ?', [id]));
+    await refills.remove(db, 'WHERE id = ?', [id]);
+    await addToPillCount(db, refill.medication, -refill.pills);
+  });
+
+export const correctPillCount = (kind: MedicationKind, pillsLeft: number): Promise<void> =>
+  commit((db) => medications.update(db, { pillsLeft }, 'WHERE kind = ?', [kind]));

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { type Preferences, TABS } from '@/types/preferences';
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  accent: 'leaf',
+  colorScheme: 'system',
+  clockStyle: 'system',
+  firstWeekday: null,
+  textSize: 'normal',
+  tabOrder: [...TABS],
+  hiddenTabs: [],
+  discreetTheme: 'plants',
+  showPillCounter: true,
+  showAdherence: true,
+  hiddenActivityFields: [],
+  calendarNewestFirst: true,
+  lockEnabled: false,
+  liveStatusEnabled: true,
+  crashReportsAllowed: false,
+};
+
+export const usePreferences = create<Preferences>()(
+  persist(() => DEFAULT_PREFERENCES, {
+    name: 'preferences',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export const setPreferences = (changes: Partial<Preferences>): void => {
+  usePreferences.setState(changes);
+};
+
+/** Reads the stored preferences, once. Nothing is drawn or published before that. */
+export const loadPreferences = async (): Promise<void> => {
+  if (!usePreferences.persist.hasHydrated()) await usePreferences.persist.rehydrate();
+};
