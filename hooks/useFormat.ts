@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { firstWeekdayFrom, type Format, formatFor } from '@/services/i18n/format';
+import { useEvaluated } from '@/store/app';
+import { usePreferences } from '@/store/preferences';
+import type { Day, Zone } from '@/types/time';
+
+export const useToday = (): Day => useEvaluated(({ situation }) => situation.today);
+
+export const useZone = (): Zone => useEvaluated(({ zone }) => zone);
+
+/** 0 is Sunday. */
+export const useFirstWeekday = (): number =>
+  usePreferences(({ firstWeekday }) => firstWeekdayFrom(firstWeekday));
+
+/** Writes times and days for the device's zone and the user's clock style. */
+export const useFormat = (): Format => {
+  const zone = useZone();
+  const today = useToday();
+  const clockStyle = usePreferences((preferences) => preferences.clockStyle);
+  return useMemo(() => formatFor(zone, today, clockStyle), [zone, today, clockStyle]);
+};

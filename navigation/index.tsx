@@ -1,0 +1,80 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createElement, type ReactElement, useEffect, useMemo } from 'react';
+import { SECOND } from '@/constants/time';
+import { useEvaluated } from '@/store/app';
+import { useTheme } from '@/theme';
+import type { ScreenProps, StackRoutes } from '@/types/navigation';
+import { laterScreen, laterScreens, tabScreen } from './screens';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const PUSHED = [
+  'MedicationSetup',
+  'OwnStatus',
+  'IntakeEditor',
+  'PillCount',
+  'ActivityEditor',
+  'ActivityDetail',
+  'Partners',
+  'PartnerEditor',
+  'PartnerDetail',
+  'Map',
+  'PlaceDetail',
+  'AppointmentEditor',
+  'AppointmentDetail',
+  'Appointments',
+  'AppointmentTypes',
+  'Offices',
+  'OfficeEditor',
+  'LabValues',
+  'ClinicReport',
+  'ProfileEditor',
+  'Settings',
+  'SettingsPage',
+  'Privacy',
+  'Export',
+  'Restore',
+] as const;
+
+const HiddenTab = ({ route }: ScreenProps<'HiddenTab'>): ReactElement =>
+  createElement(tabScreen(route.params.tab));
+
+/** Screens have no addresses and the title never changes, so a browser's history learns nothing. */
+export const Navigation = (): ReactElement => {
+  const { colors, scheme } = useTheme();
+  const onboarded = useEvaluated(({ records }) => records.profile.onboardedAt !== null);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [colors, scheme],
+  );
+
+  useEffect(() => {
+    // If this fails, the screen that needs the chunk tries again and says so.
+    const timer = setTimeout(() => laterScreens.load().catch(() => undefined), SECOND / 2);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboarded ? (
+          <Stack.Screen name="Tabs" component={Tabs} />
+        ) : (
+          <Stack.Screen name="Onboarding" getComponent={() => laterScreen('Onboarding')} />
+        )}
+        <Stack.Group navigationKey={String(onboarded)}>
+          <Stack.Screen name="HiddenTab" component={HiddenTab} />
+          {PUSHED.map((name) => (
+            <Stack.Screen key={name} name={name} getComponent={() => laterScreen(name)} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
