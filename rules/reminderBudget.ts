@@ -8,7 +8,7 @@ export const MAX_PENDING = 60;
 const DOSES_WITH_REPEATS = 2;
 const QUOTAS: [ReminderTopic, number][] = [
   ['window', 4],
-  ['warning', 1],
+  ['warning', 2],
   ['stock', 3],
   ['appointment', 8],
 ];
