@@ -4,6 +4,7 @@ import backup from './backup.json';
 import calendar from './calendar.json';
 import common from './common.json';
 import health from './health.json';
+import healthStore from './healthStore.json';
 import intake from './intake.json';
 import kinks from './kinks.json';
 import onboarding from './onboarding.json';
@@ -27,6 +28,7 @@ export const en = {
   calendar,
   common,
   health,
+  healthStore,
   intake,
   kinks,
   onboarding,
