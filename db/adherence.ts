@@ -1,25 +1,55 @@
 import { TRAVEL_OFFSET_MINUTES } from '@/rules/adherence';
+import { periodOn } from '@/rules/tracking';
 import type { MedicationKind, Regimen } from '@/types/medication';
 import type { Day } from '@/types/time';
 import { type Regimens, regimensJson } from './regimens';
 import { type Db, jsonArray, jsonObject, selectJson } from './sql';
+import { trackingPeriods } from './tables';
 
+/** `takenDays` is in ascending order. It leaves out on-demand pills, unless their day was due. */
 export type DoseHistory = { regimen: Regimen; takenDays: Set<Day> };
 
-/** What `adherenceBetween` needs for any span, without reading each intake. */
+const DAYS = jsonObject({
+  days: jsonArray('d.day', 'SELECT DISTINCT day FROM intakes WHERE medication = $kind ORDER BY day', 'd'),
+  periods: trackingPeriods.list('WHERE medication = $kind'),
+});
+
+/** The intakes on each side of those `$gaps` across which the offset changed. D7 reads no others. */
+const AROUND_TRAVEL = `rowid IN (
+  SELECT near.rowid FROM json_each($gaps) gap
+  CROSS JOIN intakes near ON near.medication = $kind AND near.day IN (gap.value - 1, gap.value + 1)
+  WHERE EXISTS (
+    SELECT 1 FROM intakes a CROSS JOIN intakes b ON b.medication = $kind AND b.day = gap.value + 1
+    WHERE a.medication = $kind AND a.day = gap.value - 1
+      AND abs(a.utcOffset - b.utcOffset) > ${TRAVEL_OFFSET_MINUTES}))`;
+
+const EXCEPTIONS = jsonObject({
+  regimens: regimensJson(`m.kind = $kind AND ${AROUND_TRAVEL}`),
+  onDemandDays: jsonArray(
+    'd.value',
+    `SELECT value FROM json_each($notDue) WHERE NOT EXISTS (
+       SELECT 1 FROM intakes WHERE medication = $kind AND day = value AND role = 'daily')`,
+    'd',
+  ),
+});
+
+/**
+ * What `adherenceBetween` needs for any span. One pass over an index lists the days, and rows are
+ * then read only for the few days that the list cannot settle.
+ */
 export const loadDoseHistory = async (db: Db, kind: MedicationKind): Promise<DoseHistory | null> => {
-  const aroundTravel = `m.kind = $kind AND EXISTS (
-    SELECT 1 FROM intakes other
-    WHERE other.medication = $kind AND other.day IN (intakes.day - 2, intakes.day + 2)
-      AND abs(other.utcOffset - intakes.utcOffset) > ${TRAVEL_OFFSET_MINUTES})`;
-  const { regimens, days } = await selectJson<{ regimens: Regimens; days: Day[] }>(
+  const { days, periods } = await selectJson<Pick<Regimen, 'periods'> & { days: Day[] }>(db, DAYS, {
+    $kind: kind,
+  });
+  const gaps = days.filter((day, index) => days[index + 1] === day + 2).map((day) => day + 1);
+  const notDue = days.filter((day) => !periodOn(periods, day));
+  const { regimens, onDemandDays } = await selectJson<{ regimens: Regimens; onDemandDays: Day[] }>(
     db,
-    jsonObject({
-      regimens: regimensJson(aroundTravel),
-      days: jsonArray('d.day', 'SELECT DISTINCT day FROM intakes WHERE medication = $kind', 'd'),
-    }),
-    { $kind: kind },
+    EXCEPTIONS,
+    { $kind: kind, $gaps: JSON.stringify(gaps), $notDue: JSON.stringify(notDue) },
   );
   const regimen = regimens[kind];
-  return regimen ? { regimen, takenDays: new Set(days) } : null;
+  const takenDays = new Set(days);
+  onDemandDays.forEach((day) => takenDays.delete(day));
+  return regimen ? { regimen, takenDays } : null;
 };
