@@ -1,0 +1,7 @@
+/** The only way to victory-native, which a browser fetches when the first chart is drawn. */
+import { chunk, deferred } from '../deferred';
+
+const charts = chunk(() => import('./drawn'));
+
+export const MonthBars = deferred(charts, (module) => module.MonthBars);
+export const TrendChart = deferred(charts, (module) => module.TrendChart);
