@@ -11,5 +11,8 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/$1',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
-  transformIgnorePatterns: [...preset.transformIgnorePatterns],
+  // These ship as ES modules only.
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(age-encryption|@noble|@scure|'),
+  ),
 };

@@ -15,19 +15,15 @@ import type { ReminderMark } from '@/types/reminder';
 import type { Dismissal } from '@/types/situation';
 import { defineTable } from './table';
 
-export const profileTable = defineTable<Profile>(
-  'profile',
-  {
-    name: 'plain',
-    photoPath: 'plain',
-    hivStatus: 'plain',
-    disclaimerAcceptedAt: 'plain',
-    onboarding: 'json',
-    onboardedAt: 'plain',
-    knownZone: 'plain',
-  },
-  'id',
-);
+export const profileTable = defineTable<Profile>('profile', {
+  name: 'plain',
+  photoPath: 'plain',
+  hivStatus: 'plain',
+  disclaimerAcceptedAt: 'plain',
+  onboarding: 'json',
+  onboardedAt: 'plain',
+  knownZone: 'plain',
+});
 
 export const medications = defineTable<Medication>(
   'medications',
