@@ -1,3 +1,4 @@
+import type { Encounter } from '@/types/diary';
 import { jsonArray, jsonBoolean, jsonObject } from './sql';
 import { activities } from './tables';
 
@@ -18,9 +19,12 @@ export const participantsJson = (alias: string): string =>
     'p',
   );
 
-/** SQL for the `Encounter[]` of the activities that match `clause`. */
-export const encountersJson = (clause: string): string => {
-  const { id, at, utcOffset, solo, condom } = activities.fields('a');
-  const encounter = jsonObject({ id, at, utcOffset, solo, condom, participants: participantsJson('a') });
-  return jsonArray(encounter, `SELECT * FROM activities ${clause}`, 'a');
+/** SQL for each field of the activity called `alias` as an `Encounter`, for `jsonObject`. */
+export const encounterFields = (alias: string): Record<keyof Encounter, string> => {
+  const { id, at, utcOffset, solo, condom } = activities.fields(alias);
+  return { id, at, utcOffset, solo, condom, participants: participantsJson(alias) };
 };
+
+/** SQL for the `Encounter[]` of the activities that match `clause`. */
+export const encountersJson = (clause: string): string =>
+  jsonArray(jsonObject(encounterFields('a')), `SELECT * FROM activities ${clause}`, 'a');

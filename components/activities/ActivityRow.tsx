@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormat, useZone } from '@/hooks/useFormat';
+import { exemptionOf } from '@/rules/exposure';
+import { dayOf } from '@/rules/time';
+import { t } from '@/services/i18n';
+import { useEvaluated } from '@/store/app';
+import { themedStyles } from '@/theme';
+import { RADIUS, SPACE } from '@/theme/tokens';
+import type { Encounter } from '@/types/diary';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Glyph } from '../Glyph';
+import { RECORD_ICONS } from '../icons';
+import { IconTile } from '../IconTile';
+import { Touch } from '../Touch';
+import { Wrap } from '../Wrap';
+import { encounterTitle, isolated } from './titles';
+
+type Props = { activity: Encounter & { placeLabel?: string | null } };
+
+/** An activity as a card that opens its detail. */
+export const ActivityRow = ({ activity }: Props): ReactElement => {
+  const { id, at, solo, placeLabel } = activity;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const day = format.day(dayOf(at, useZone()));
+  const warning = useEvaluated(
+    ({ situation }) =>
+      situation.warnings.find(({ activityId, dismissed }) => activityId === id && !dismissed)?.kind,
+  );
+  const windowOpen = useEvaluated(({ situation }) =>
+    situation.doxyWindows.some(({ activityId }) => activityId === id),
+  );
+  const trusted = exemptionOf(activity) === 'trusted';
+
+  return (
+    <Touch style={styles.row} onPress={() => navigation.navigate('ActivityDetail', { id })}>
+      <IconTile icon={RECORD_ICONS[solo ? 'solo' : 'partnered']} />
+      <View style={styles.text}>
+        <AppText variant="strong" numberOfLines={2}>
+          {encounterTitle(activity)}
+        </AppText>
+        <AppText variant="small" color="muted" tabular numberOfLines={2}>
+          {[day, format.time(at), ...(placeLabel ? [isolated(placeLabel)] : [])].join(' · ')}
+        </AppText>
+        {(trusted || warning || windowOpen) && (
+          <Wrap style={styles.badges}>
+            {trusted && <Badge icon={UserCheck} label={t('activities.trusted')} />}
+            {warning && (
+              <Badge
+                tone={warning === 'condom' ? undefined : 'caution'}
+                icon={warning === 'condom' ? undefined : TriangleAlert}
+                label={t(`warnings.badge.${warning}`)}
+              />
+            )}
+            {windowOpen && (
+              <Badge tone="caution" icon={RECORD_ICONS.doxypep} label={t('warnings.badge.doxypep')} />
+            )}
+          </Wrap>
+        )}
+      </View>
+      <Glyph icon={ChevronRight} size={20} color="muted" />
+    </Touch>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
+  text: { flex: 1, minWidth: 0 },
+  badges: { gap: SPACE.xs, marginTop: SPACE.xs },
+}));
