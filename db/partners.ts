@@ -1,6 +1,10 @@
 import { searchKey } from '@/rules/text';
 import type { Gender, Partner, PartnerHivStatus } from '@/types/diary';
+import type { KinkChoice, KinkMatch } from '@/types/kinks';
+import type { Photo } from '@/types/photos';
 import type { Instant } from '@/types/time';
+import { idsWithKink, kinkParams, readKinks } from './kinks';
+import { partnerPhotoPaths } from './photos';
 import { type Db, jsonArray, jsonObject, type Params, selectJson } from './sql';
 import { partners } from './tables';
 
@@ -13,6 +17,7 @@ export type PartnerFilter = {
   trusted?: boolean;
   gender?: Gender;
   hivStatus?: PartnerHivStatus;
+  kink?: KinkMatch;
 };
 
 /** How many activities decide who is recent. */
@@ -33,22 +38,37 @@ const SUMMARY = {
 const selectSummaries = (db: Db, clause: string, params: Params): Promise<PartnerSummary[]> =>
   selectJson(db, jsonArray(jsonObject(SUMMARY), `SELECT * FROM partners ${clause}`, 'p'), params);
 
+export const hasPartners = async (db: Db): Promise<boolean> => (await partners.first(db)) !== null;
+
+export const hasNamesake = async (db: Db, name: string, id: string | undefined): Promise<boolean> =>
+  (await partners.first(db, 'WHERE nameKey = ? AND id IS NOT ?', [searchKey(name), id ?? null])) !== null;
+
 export const readPartner = async (db: Db, id: string): Promise<PartnerSummary | null> =>
   (await selectSummaries(db, 'WHERE id = ?', [id]))[0] ?? null;
 
-/** The first `limit` matches by name. */
-export const listPartners = (db: Db, filter: PartnerFilter, limit: number): Promise<PartnerSummary[]> =>
+/** Up to `limit` matches in order of name, from the one that follows `after`. */
+export const listPartners = (
+  db: Db,
+  { search = '', trusted, gender, hivStatus, kink }: PartnerFilter,
+  limit: number,
+  after?: PartnerSummary,
+): Promise<PartnerSummary[]> =>
   selectSummaries(
     db,
-    `WHERE instr(nameKey, $key) AND trusted = coalesce($trusted, trusted)
+    `WHERE (nameKey, id) > ($afterKey, $afterId) AND instr(nameKey, $key)
+       AND trusted = coalesce($trusted, trusted)
        AND gender = coalesce($gender, gender) AND hivStatus = coalesce($status, hivStatus)
+       ${kink ? `AND id IN (${idsWithKink('partnerId')})` : ''}
      ORDER BY nameKey, id LIMIT $limit`,
     {
-      $key: searchKey(filter.search ?? ''),
-      $trusted: filter.trusted === undefined ? null : Number(filter.trusted),
-      $gender: filter.gender ?? null,
-      $status: filter.hivStatus ?? null,
+      $afterKey: after?.nameKey ?? '',
+      $afterId: after?.id ?? '',
+      $key: searchKey(search),
+      $trusted: trusted === undefined ? null : Number(trusted),
+      $gender: gender ?? null,
+      $status: hivStatus ?? null,
       $limit: limit,
+      ...(kink && kinkParams(kink)),
     },
   );
 
@@ -69,3 +89,13 @@ export const recentPartners = (db: Db, search: string, limit: number): Promise<P
     ),
     { $key: searchKey(search), $limit: limit },
   );
+
+export type PartnerRecord = PartnerSummary & { kinks: KinkChoice[]; photos: Photo[] };
+
+/** Everything that the detail screen and the editor show. */
+export const readPartnerRecord = async (db: Db, id: string): Promise<PartnerRecord | null> => {
+  const partner = await readPartner(db, id);
+  if (!partner) return null;
+  const photos = (await partnerPhotoPaths(db, id)).map((path) => ({ path }));
+  return { ...partner, photos, kinks: await readKinks(db, { partnerId: id }) };
+};

@@ -94,6 +94,7 @@ export const parseCoordinates = (typed: string): Point | CoordinateProblem => {
   if (/^[+-]?\d+(,\d+){1,2}$/.test(text)) return 'ambiguous';
   const dotted = text.replace(/(^|[^\d.])(\d+),(\d+)(?![\d.])/g, '$1$2.$3');
   if (dotted.includes('LAT')) return fromLabels(dotted);
+  if (/[^\d.,;/°'" NSEW+-]/.test(dotted)) return 'unreadable';
   return /[NSEW]/.test(dotted) ? fromHemispheres(dotted) : fromPair(dotted);
 };
 

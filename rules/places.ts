@@ -15,7 +15,8 @@ export const readTypedPlace = ({
 }: TypedPlace): (Point & { name: string | null }) | PlaceProblem => {
   const name = textOrNull(label);
   if (coordinates.trim() === '') {
-    const point = parseCoordinates(label);
+    // "24/7" is a name.
+    const point = /\d[.,]\d|[°:]/.test(label) ? parseCoordinates(label) : 'unreadable';
     if (typeof point !== 'string') return { ...point, name: null };
     return point === 'unreadable' ? 'noCoordinates' : point;
   }

@@ -1,7 +1,7 @@
 /** Keeps the photo folder in step with the rows that refer to it. */
 import { unusedPhotoPaths } from '@/db/photos';
 import { readDatabase } from '@/services/database';
-import { deletePhotos, listPhotos, writePhoto } from '@/services/photos/files';
+import { deletePhotos, listPhotos, readPhoto, writePhoto } from '@/services/photos/files';
 import { createQueue } from '@/services/queue';
 import type { Photo } from '@/types/photos';
 import { updateProfile } from './profile';
@@ -20,6 +20,12 @@ export const newFilesOf = (photos: Photo[]): PhotoFile[] =>
   photos.flatMap(({ path, base64 }) =>
     base64 ? [{ path, bytes: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)) }] : [],
   );
+
+/** A file that is missing is left out. */
+export const readPhotoFiles = async (paths: string[]): Promise<PhotoFile[]> => {
+  const reads = await Promise.allSettled(paths.map(async (path) => ({ path, bytes: await readPhoto(path) })));
+  return reads.flatMap((read) => (read.status === 'fulfilled' ? read.value : []));
+};
 
 /**
  * Writes the files, runs the command, then removes every file that no row refers to: those

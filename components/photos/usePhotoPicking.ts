@@ -4,7 +4,7 @@ import { t } from '@/services/i18n';
 import { pickPhotos } from '@/services/photos/pick';
 import type { Photo } from '@/types/photos';
 
-type PhotoPicking = {
+export type PhotoPicking = {
   /** Resolves with at most `room` photos. */
   pick: (room: number) => Promise<Photo[]>;
   picking: boolean;

@@ -1,0 +1,40 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { Db } from '@/db/sql';
+import { useApp } from '@/store/app';
+import { type Query, useQuery } from './useQuery';
+
+const PAGE_SIZE = 30;
+
+/** Reads up to `limit` matching rows that follow `after`. */
+type List<Filter, Row> = (db: Db, filter: Filter, limit: number, after?: Row) => Promise<Row[]>;
+
+/** Reads the first `count` rows: only the new ones, unless there has been a write since the last read. */
+const pageReader = <Filter, Row>(
+  list: List<Filter, Row>,
+  filter: Filter,
+): ((db: Db, count: number) => Promise<Row[]>) => {
+  let known: { revision: number; rows: Row[] } | null = null;
+  return async (db, count) => {
+    const { revision } = useApp.getState();
+    const kept = known?.revision === revision ? known.rows.slice(0, count) : [];
+    const rows = [...kept, ...(await list(db, filter, count - kept.length, kept.at(-1)))];
+    known = { revision, rows };
+    return rows;
+  };
+};
+
+/** The matching rows, a page at a time. The filter is compared by value. */
+export const usePages = <Filter, Row>(
+  list: List<Filter, Row>,
+  filter: Filter,
+): { query: Query<Row[]>; loadMore: () => void } => {
+  const key = JSON.stringify(filter);
+  const read = useMemo(() => pageReader(list, JSON.parse(key) as Filter), [list, key]);
+  const [asked, setAsked] = useState({ read, count: PAGE_SIZE });
+  const count = asked.read === read ? asked.count : PAGE_SIZE;
+  const query = useQuery(useCallback((db) => read(db, count), [read, count]));
+  const loadMore = (): void => {
+    if (query.data?.length === count) setAsked({ read, count: count + PAGE_SIZE });
+  };
+  return { query, loadMore };
+};

@@ -1,0 +1,3 @@
+import type { MapObstacle } from '.';
+
+export const useMapObstacle = (): MapObstacle | null => 'browser';
