@@ -1,9 +1,27 @@
+/** Letters that Unicode does not split into a base and an accent, and the quotes that phones type. */
+const FOLDED: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+  '“': '"',
+  '”': '"',
+};
+
 /** Text without case, accents or stray spaces, for search and order. */
 export const searchKey = (text: string): string =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replace(/[^ -~]/g, (letter) => FOLDED[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
 

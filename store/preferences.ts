@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { createQueue } from '@/services/queue';
 import { type Preferences, TABS } from '@/types/preferences';
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -34,7 +35,11 @@ export const setPreferences = (changes: Partial<Preferences>): void => {
   usePreferences.setState(changes);
 };
 
+// A second read would supersede the first, whose caller would then go on with the defaults.
+const enqueue = createQueue();
+
 /** Reads the stored preferences, once. Nothing is drawn or published before that. */
-export const loadPreferences = async (): Promise<void> => {
-  if (!usePreferences.persist.hasHydrated()) await usePreferences.persist.rehydrate();
-};
+export const loadPreferences = (): Promise<void> =>
+  enqueue(async () => {
+    if (!usePreferences.persist.hasHydrated()) await usePreferences.persist.rehydrate();
+  });

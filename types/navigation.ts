@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LabKind } from './health';
 import type { DoseRef, MedicationKind } from './medication';
 import type { TabName } from './preferences';
 import type { Day } from './time';
@@ -30,11 +31,11 @@ export type StackRoutes = {
   /** `hivTest` starts it as an STI screening with a pending HIV test. */
   AppointmentEditor: { id?: string; day?: Day; hivTest?: boolean } | undefined;
   AppointmentDetail: { id: string };
-  Appointments: undefined;
+  Appointments: { side?: 'upcoming' | 'past' } | undefined;
   AppointmentTypes: undefined;
   Offices: undefined;
   OfficeEditor: { id?: string } | undefined;
-  LabValues: undefined;
+  LabValues: { kind?: LabKind } | undefined;
   ClinicReport: undefined;
 
   ProfileEditor: undefined;
