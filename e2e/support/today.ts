@@ -1,0 +1,18 @@
+import { button, expect } from './app';
+
+export const doseCard = (page, name) => page.getByRole('group', { name, exact: true });
+
+export const confirmButton = (page, name) => doseCard(page, name).getByRole('button', { name: /^Confirm/ });
+
+/** Presses a card's Confirm, waits until the dose is stored, and puts the snackbar away. */
+export const confirmDose = async (page, name) => {
+  await confirmButton(page, name).click();
+  await expect(page.getByRole('status').getByText(`${name} logged`)).toBeVisible();
+  await button(page, 'Hide this message').click();
+};
+
+/** Chooses an action in a card's sheet. */
+export const cardAction = async (page, name, action) => {
+  await button(page, new RegExp(`^More for ${name}`)).click();
+  await page.getByRole('dialog', { name }).getByRole('button', { name: new RegExp(`^${action}`) }).click();
+};

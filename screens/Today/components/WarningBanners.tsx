@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { RECORD_ICONS } from '@/components/icons';
+import { warningWording } from '@/components/warnings/wording';
+import { useFormat, useToday } from '@/hooks/useFormat';
+import { t } from '@/services/i18n';
+import { useEvaluated, usePresent } from '@/store/app';
+import { dismissWarnings, restoreWarnings } from '@/store/dismissals';
+import { attempt, showSnack } from '@/store/feedback';
+import type { Dismissal, Warning, WarningKind } from '@/types/situation';
+import { timeLeftText } from '../readout';
+import { LiveText } from './LiveText';
+
+const dismiss = (kind: Dismissal['kind'], shown: { activityId: string }[]): void =>
+  void attempt(async () => {
+    const dismissed = shown.map(({ activityId }) => ({ activityId, kind }));
+    await dismissWarnings(dismissed);
+    showSnack({ message: t('today.warning.dismissed'), undo: () => restoreWarnings(dismissed) });
+  });
+
+type Props = { lead: Warning; all: Warning[] };
+
+const PrepBanner = ({ lead, all }: Props): ReactElement => {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const pillOverdue = useEvaluated(({ situation }) =>
+    situation.standings.some(({ kind, phase }) => kind === 'prep' && phase === 'overdue'),
+  );
+  const wording = usePresent(useShallow(({ now }) => warningWording(lead, { format, now, pillOverdue })));
+  const { kind, activityId, pepDeadline } = lead;
+  const testedSince = useEvaluated(({ records }) => (records.lastHivResultAt ?? -Infinity) > lead.activityAt);
+
+  // W7: a test now, and once that is done, one on the day that settles it.
+  const planTest = (): void =>
+    navigation.navigate('AppointmentEditor', {
+      hivTest: true,
+      day: testedSince ? Math.max(today, lead.retestDay) : today,
+    });
+  const action =
+    kind === 'test'
+      ? { label: t('today.warning.planTest'), onPress: planTest }
+      : { label: t('today.warning.open'), onPress: () => navigation.navigate('ActivityDetail', { id: activityId }) };
+
+  return (
+    <Banner
+      {...wording}
+      announced
+      tone={kind === 'condom' ? 'accent' : 'caution'}
+      action={action}
+      onDismiss={() => dismiss(kind, all)}
+    >
+      {kind !== 'test' && (
+        <LiveText
+          variant="label"
+          // The banner is read out once, and not again with each minute.
+          aria-live="off"
+          text={(now) =>
+            t('today.warning.pepDeadline', { when: format.when(pepDeadline), countdown: timeLeftText(pepDeadline, now) })
+          }
+        />
+      )}
+      {all.length > 1 && <AppText variant="small">{t('today.warning.count', { count: all.length - 1 })}</AppText>}
+    </Banner>
+  );
+};
+
+const PrepBannerOfKind = ({ kind }: { kind: WarningKind }): ReactElement | null => {
+  const all = useEvaluated(
+    useShallow(({ situation }) => situation.warnings.filter((warning) => warning.kind === kind && !warning.dismissed)),
+  );
+  // The earliest PEP deadline is the most urgent, and the latest activity sets the day of a test that settles all.
+  const lead = kind === 'test' ? all.at(-1) : all[0];
+  return lead ? <PrepBanner lead={lead} all={all} /> : null;
+};
+
+/** Says why a window is open and leads to its activity. The card has the countdown and Confirm. */
+const WindowBanner = (): ReactElement | null => {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const open = useEvaluated(useShallow(({ situation }) => situation.doxyWindows.filter(({ dismissed }) => !dismissed)));
+  const [lead] = open;
+  if (!lead) return null;
+  return (
+    <Banner
+      announced
+      icon={RECORD_ICONS.doxypep}
+      title={t('today.doxy.bannerTitle')}
+      body={t('today.doxy.bannerBody', { when: format.when(lead.activityAt), deadline: format.when(lead.deadline) })}
+      action={{
+        label: t('today.warning.open'),
+        onPress: () => navigation.navigate('ActivityDetail', { id: lead.activityId }),
+      }}
+      onDismiss={() => dismiss('doxypep', open)}
+    >
+      {open.length > 1 && (
+        <AppText variant="small">
+          {t('today.warning.count', { count: open.length - 1 })} {t('today.doxy.oneDose')}
+        </AppText>
+      )}
+    </Banner>
+  );
+};
+
+/** W8: one banner per kind, most urgent first. */
+export const WarningBanners = (): ReactElement => (
+  <>
+    <PrepBannerOfKind kind="unprotected" />
+    <PrepBannerOfKind kind="late_dose" />
+    <WindowBanner />
+    <PrepBannerOfKind kind="condom" />
+    <PrepBannerOfKind kind="test" />
+  </>
+);
