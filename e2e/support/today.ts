@@ -14,5 +14,8 @@ export const confirmDose = async (page, name) => {
 /** Chooses an action in a card's sheet. */
 export const cardAction = async (page, name, action) => {
   await button(page, new RegExp(`^More for ${name}`)).click();
-  await page.getByRole('dialog', { name }).getByRole('button', { name: new RegExp(`^${action}`) }).click();
+  await page
+    .getByRole('dialog', { name })
+    .getByRole('button', { name: new RegExp(`^${action}`) })
+    .click();
 };

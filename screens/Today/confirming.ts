@@ -15,7 +15,9 @@ export type Confirming = { medication: MedicationKind; format: Format; openManua
 
 /** The doses that an unclear Confirm may be for, earliest first. */
 export const doseChoices = ({ dose, earlier }: Verdict<'ask'>, format: Format): DialogChoice<DoseRef>[] => [
-  ...(earlier ? [{ label: t('today.confirm.earlierDose', { when: format.when(earlier.at) }), value: earlier }] : []),
+  ...(earlier
+    ? [{ label: t('today.confirm.earlierDose', { when: format.when(earlier.at) }), value: earlier }]
+    : []),
   { label: t('today.confirm.thisDose', { when: format.when(dose.at) }), value: dose },
 ];
 
@@ -60,11 +62,17 @@ export const reportOutcome = async (
   if (outcome.type === 'logged') announceIntake(outcome.intake, confirming.format);
   if (outcome.type === 'refuse') await explainRefusal(outcome, confirming);
   if (outcome.type === 'hidden')
-    showSnack({ message: t('today.confirm.hidden', { name: t(`common.medication.${confirming.medication}`) }) });
+    showSnack({
+      message: t('today.confirm.hidden', { name: t(`common.medication.${confirming.medication}`) }),
+    });
 };
 
 /** A press of a card's Confirm. It rejects when the write fails, and then nothing has been shown as taken. */
-export const pressConfirm = async (confirming: Confirming, pillsShown: number, dose?: DoseRef): Promise<void> => {
+export const pressConfirm = async (
+  confirming: Confirming,
+  pillsShown: number,
+  dose?: DoseRef,
+): Promise<void> => {
   const outcome = await confirmDose({ medication: confirming.medication, source: 'app', pillsShown, dose });
   if (outcome.type !== 'ask') return reportOutcome(outcome, confirming);
   const meant = await askWhichDose(outcome, confirming.format);

@@ -33,7 +33,11 @@ export const TodayScreen = (): ReactElement => {
     <Page
       title={dayText(today, 'monthYear')}
       actions={
-        <IconButton icon={Settings} label={t('today.settings')} onPress={() => navigation.navigate('Settings')} />
+        <IconButton
+          icon={Settings}
+          label={t('today.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       }
       top={<WeekStrip />}
       add={{ label: t('today.logSex'), onPress: () => navigation.navigate('ActivityEditor') }}
@@ -55,7 +59,9 @@ export const TodayScreen = (): ReactElement => {
         </Card>
       )}
       <ReminderBanners />
-      {roomForMore && <Button kind="plain" icon={Plus} label={t('today.addAnother')} onPress={addMedication} />}
+      {roomForMore && (
+        <Button kind="plain" icon={Plus} label={t('today.addAnother')} onPress={addMedication} />
+      )}
     </Page>
   );
 };

@@ -26,7 +26,10 @@ export type Readout = {
   taken?: Intake;
 };
 
-export type ReadoutSource = Pick<Situation, 'today' | 'course' | 'protection' | 'doxyWindows' | 'doxyNotBefore'> & {
+export type ReadoutSource = Pick<
+  Situation,
+  'today' | 'course' | 'protection' | 'doxyWindows' | 'doxyNotBefore'
+> & {
   regimen: Regimen;
   standing: Standing;
   zone: Zone;
@@ -34,7 +37,8 @@ export type ReadoutSource = Pick<Situation, 'today' | 'course' | 'protection' | 
 };
 
 /** In whole minutes of the clock, so that a countdown agrees with the times beside it. */
-const gap = (from: Instant, to: Instant): number => (Math.floor(to / MINUTE) - Math.floor(from / MINUTE)) * MINUTE;
+const gap = (from: Instant, to: Instant): number =>
+  (Math.floor(to / MINUTE) - Math.floor(from / MINUTE)) * MINUTE;
 
 /** "in 2 h", "now" or "5 min ago". */
 export const relativeText = (at: Instant, now: Instant): string => {
@@ -42,9 +46,6 @@ export const relativeText = (at: Instant, now: Instant): string => {
   if (ahead === 0) return t('today.countdown.now');
   return t(ahead > 0 ? 'today.countdown.in' : 'today.countdown.ago', { span: spanText(Math.abs(ahead)) });
 };
-
-export const timeLeftText = (deadline: Instant, now: Instant): string =>
-  t('today.countdown.left', { span: spanText(gap(now, deadline)) });
 
 const takenLabel = (day: Day, { today, format }: ReadoutSource): string =>
   day === today
@@ -79,10 +80,14 @@ const dailyReadout = (source: ReadoutSource): Readout => {
   const { phase, confirm, nextDoseAt } = source.standing;
   // A day that only counts as taken, from before the app, has no intake to show.
   const taken = phase === 'taken' && confirm.type === 'refuse' ? confirm.last : null;
-  if (nextDoseAt === null) return taken ? takenReadout(taken, source, undefined) : { label: t('today.status.idle') };
+  if (nextDoseAt === null)
+    return taken ? takenReadout(taken, source, undefined) : { label: t('today.status.idle') };
   if (!taken) return nextDoseReadout(nextDoseAt, source);
   return takenReadout(taken, source, (now) =>
-    t('today.countdown.next', { when: source.format.when(nextDoseAt), countdown: relativeText(nextDoseAt, now) }),
+    t('today.countdown.next', {
+      when: source.format.when(nextDoseAt),
+      countdown: relativeText(nextDoseAt, now),
+    }),
   );
 };
 
@@ -95,7 +100,8 @@ const onDemandReadout = (source: ReadoutSource): Readout => {
 
 const doxyReadout = (source: ReadoutSource): Readout => {
   const { standing, doxyWindows, doxyNotBefore, format } = source;
-  const nextFrom = doxyNotBefore === null ? null : t('today.doxy.nextFrom', { when: format.when(doxyNotBefore) });
+  const nextFrom =
+    doxyNotBefore === null ? null : t('today.doxy.nextFrom', { when: format.when(doxyNotBefore) });
   const deadline = doxyWindows[0]?.deadline;
   if (deadline !== undefined) {
     const takeBy = t('today.doxy.takeBy', { when: format.when(deadline) });
@@ -103,7 +109,7 @@ const doxyReadout = (source: ReadoutSource): Readout => {
       label: t('today.doxy.open'),
       icon: nextFrom ? Clock : AlarmClock,
       tone: nextFrom ? undefined : 'accent',
-      figure: (now) => timeLeftText(deadline, now),
+      figure: (now) => t('today.countdown.left', { span: spanText(gap(now, deadline)) }),
       line: nextFrom ? `${nextFrom}. ${takeBy}` : takeBy,
     };
   }

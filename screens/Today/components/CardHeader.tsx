@@ -77,15 +77,25 @@ export const CardHeader = ({ regimen, lastIntake, tint }: Props): ReactElement =
             () => navigate('IntakeEditor', { id: lastIntake.id }),
             t('today.card.lastTaken', { when: format.when(lastIntake.takenAt) }),
           )}
-        {action(PackagePlus, t('today.sheet.refill'), () => navigate('PillCount', { medication, action: 'refill' }))}
-        {action(Hash, t('today.sheet.correct'), () => navigate('PillCount', { medication, action: 'correct' }))}
-        {action(SlidersHorizontal, t('today.sheet.edit'), () => navigate('MedicationSetup', { kind: medication }))}
+        {action(PackagePlus, t('today.sheet.refill'), () =>
+          navigate('PillCount', { medication, action: 'refill' }),
+        )}
+        {action(Hash, t('today.sheet.correct'), () =>
+          navigate('PillCount', { medication, action: 'correct' }),
+        )}
+        {action(SlidersHorizontal, t('today.sheet.edit'), () =>
+          navigate('MedicationSetup', { kind: medication }),
+        )}
         {action(EyeOff, t('today.sheet.hide'), () => hide(medication), t('today.sheet.hideDetail'))}
       </>,
     );
 
   return (
-    <Touch aria-label={`${t('today.card.more', { name })}, ${line}`} onPress={openActions} style={styles.header}>
+    <Touch
+      aria-label={`${t('today.card.more', { name })}, ${line}`}
+      onPress={openActions}
+      style={styles.header}
+    >
       <IconTile icon={RECORD_ICONS[medication]} tone={tint} onTint={tint !== undefined} />
       <View style={styles.names}>
         <AppText variant="heading" role="none">

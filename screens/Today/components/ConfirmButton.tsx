@@ -17,7 +17,12 @@ import { pressConfirm } from '../confirming';
 type Props = { regimen: Regimen; standing: Standing; inCourse: boolean; taken: boolean };
 
 /** It stays pressable once the dose is taken, as a round check, and then says when that was. */
-export const ConfirmButton = ({ regimen, standing: { confirm, phase }, inCourse, taken }: Props): ReactElement => {
+export const ConfirmButton = ({
+  regimen,
+  standing: { confirm, phase },
+  inCourse,
+  taken,
+}: Props): ReactElement => {
   const styles = useStyles();
   const navigation = useNavigation();
   const format = useFormat();

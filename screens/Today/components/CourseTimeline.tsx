@@ -27,13 +27,26 @@ const MARK = 18;
 const pillsOf = ({ pills }: Intake): { pills: string } => ({ pills: t('common.pills', { count: pills }) });
 
 const pastSteps = ({ loading, pills, exposures }: CourseProgress): Step[] => {
-  const first = t(loading.pills >= LOADING_PILLS ? 'today.timeline.loading' : 'today.timeline.carried', pillsOf(loading));
+  const first = t(
+    loading.pills >= LOADING_PILLS ? 'today.timeline.loading' : 'today.timeline.carried',
+    pillsOf(loading),
+  );
   const steps: Step[] = [
     { at: loading.takenAt, label: first, icon: CircleCheck, color: 'good' },
-    ...exposures.map((at): Step => ({ at, label: t('today.timeline.sex'), icon: RECORD_ICONS.partnered, color: 'muted' })),
+    ...exposures.map((at): Step => ({
+      at,
+      label: t('today.timeline.sex'),
+      icon: RECORD_ICONS.partnered,
+      color: 'muted',
+    })),
     ...pills.map(({ intake, counted }): Step => {
       const label = t(counted ? 'today.timeline.taken' : 'today.timeline.extra', pillsOf(intake));
-      return { at: intake.takenAt, label, icon: counted ? CircleCheck : CirclePlus, color: counted ? 'good' : 'muted' };
+      return {
+        at: intake.takenAt,
+        label,
+        icon: counted ? CircleCheck : CirclePlus,
+        color: counted ? 'good' : 'muted',
+      };
     }),
   ];
   return steps.sort((a, b) => a.at - b.at);
@@ -87,6 +100,12 @@ const useStyles = themedStyles(({ colors }) => ({
   step: { flexDirection: 'row', gap: SPACE.sm + 2 },
   rail: { width: MARK, alignItems: 'center', paddingTop: 1 },
   link: { flex: 1, width: 1, marginTop: 1, backgroundColor: colors.outline },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
   spaced: { paddingBottom: SPACE.md },
 }));

@@ -69,7 +69,13 @@ export const DoseCard = memo(function DoseCard({ kind }: Props): ReactElement | 
       </View>
       {regimen.mode === 'daily' && <DailyNotes regimen={regimen} standing={standing} onTint={onTint} />}
       {kind === 'prep' && (
-        <ProtectionNote protection={protection} course={course} regimen={regimen} standing={standing} onTint={onTint} />
+        <ProtectionNote
+          protection={protection}
+          course={course}
+          regimen={regimen}
+          standing={standing}
+          onTint={onTint}
+        />
       )}
       {course && <CourseTimeline course={course} />}
       <CardFooter regimen={regimen} standing={standing} showLast={!taken} onTint={onTint} />

@@ -24,7 +24,10 @@ type Props = {
 const unprotectedContent = ({ regimen, standing }: Props): InsetContent => {
   const shown = { icon: ShieldOff, title: t('today.protection.not_protected') };
   if (regimen.mode === 'on_demand')
-    return { ...shown, body: t(standing.lastIntake ? 'today.protection.newPills' : 'today.protection.noCourse') };
+    return {
+      ...shown,
+      body: t(standing.lastIntake ? 'today.protection.newPills' : 'today.protection.noCourse'),
+    };
   const body = standing.lastIntake
     ? t('today.protection.tooFewPills')
     : t('today.protection.needsRun', { span: spanText(LEAD_IN) });
@@ -42,11 +45,15 @@ const contentOf = (props: Props, format: Format): InsetContent => {
   const from = protection.from === null ? '' : format.when(protection.from);
   const until = protection.until === null ? '' : format.when(protection.until);
   if (protection.state === 'not_yet_protected') {
-    const body = until ? t('today.protection.starts', { from, until }) : t('today.protection.startsDaily', { from });
+    const body = until
+      ? t('today.protection.starts', { from, until })
+      : t('today.protection.startsDaily', { from });
     return { icon: Hourglass, tone: 'caution', title: t('today.protection.not_yet_protected'), body };
   }
 
-  const span = from ? t('today.protection.fromUntil', { from, until }) : t('today.protection.until', { until });
+  const span = from
+    ? t('today.protection.fromUntil', { from, until })
+    : t('today.protection.until', { until });
   const body = until ? span : '';
   if (standing.phase === 'overdue')
     return { icon: ShieldAlert, tone: 'caution', title: t('today.protection.protectedOverdue'), body };

@@ -4,14 +4,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { RECORD_ICONS } from '@/components/icons';
-import { warningWording } from '@/components/warnings/wording';
+import { warningWording, type Wording } from '@/components/warnings/wording';
 import { useFormat, useToday } from '@/hooks/useFormat';
 import { t } from '@/services/i18n';
 import { useEvaluated, usePresent } from '@/store/app';
 import { dismissWarnings, restoreWarnings } from '@/store/dismissals';
 import { attempt, showSnack } from '@/store/feedback';
 import type { Dismissal, Warning, WarningKind } from '@/types/situation';
-import { timeLeftText } from '../readout';
+import type { Instant } from '@/types/time';
 import { LiveText } from './LiveText';
 
 const dismiss = (kind: Dismissal['kind'], shown: { activityId: string }[]): void =>
@@ -30,8 +30,9 @@ const PrepBanner = ({ lead, all }: Props): ReactElement => {
   const pillOverdue = useEvaluated(({ situation }) =>
     situation.standings.some(({ kind, phase }) => kind === 'prep' && phase === 'overdue'),
   );
-  const wording = usePresent(useShallow(({ now }) => warningWording(lead, { format, now, pillOverdue })));
-  const { kind, activityId, pepDeadline } = lead;
+  const wordingAt = (now: Instant): Wording => warningWording(lead, { format, now, pillOverdue });
+  const title = usePresent(({ now }) => wordingAt(now).title);
+  const { kind, activityId } = lead;
   const testedSince = useEvaluated(({ records }) => (records.lastHivResultAt ?? -Infinity) > lead.activityAt);
 
   // W7: a test now, and once that is done, one on the day that settles it.
@@ -43,34 +44,33 @@ const PrepBanner = ({ lead, all }: Props): ReactElement => {
   const action =
     kind === 'test'
       ? { label: t('today.warning.planTest'), onPress: planTest }
-      : { label: t('today.warning.open'), onPress: () => navigation.navigate('ActivityDetail', { id: activityId }) };
+      : {
+          label: t('today.warning.open'),
+          onPress: () => navigation.navigate('ActivityDetail', { id: activityId }),
+        };
 
   return (
     <Banner
-      {...wording}
+      title={title}
       announced
       tone={kind === 'condom' ? 'accent' : 'caution'}
       action={action}
       onDismiss={() => dismiss(kind, all)}
     >
-      {kind !== 'test' && (
-        <LiveText
-          variant="label"
-          // The banner is read out once, and not again with each minute.
-          aria-live="off"
-          text={(now) =>
-            t('today.warning.pepDeadline', { when: format.when(pepDeadline), countdown: timeLeftText(pepDeadline, now) })
-          }
-        />
+      {/* The body counts down, and a screen reader must not repeat it each minute. */}
+      <LiveText variant="small" aria-live="off" tabular={false} text={(now) => wordingAt(now).body} />
+      {all.length > 1 && (
+        <AppText variant="label">{t('today.warning.count', { count: all.length - 1 })}</AppText>
       )}
-      {all.length > 1 && <AppText variant="small">{t('today.warning.count', { count: all.length - 1 })}</AppText>}
     </Banner>
   );
 };
 
 const PrepBannerOfKind = ({ kind }: { kind: WarningKind }): ReactElement | null => {
   const all = useEvaluated(
-    useShallow(({ situation }) => situation.warnings.filter((warning) => warning.kind === kind && !warning.dismissed)),
+    useShallow(({ situation }) =>
+      situation.warnings.filter((warning) => warning.kind === kind && !warning.dismissed),
+    ),
   );
   // The earliest PEP deadline is the most urgent, and the latest activity sets the day of a test that settles all.
   const lead = kind === 'test' ? all.at(-1) : all[0];
@@ -81,7 +81,9 @@ const PrepBannerOfKind = ({ kind }: { kind: WarningKind }): ReactElement | null 
 const WindowBanner = (): ReactElement | null => {
   const navigation = useNavigation();
   const format = useFormat();
-  const open = useEvaluated(useShallow(({ situation }) => situation.doxyWindows.filter(({ dismissed }) => !dismissed)));
+  const open = useEvaluated(
+    useShallow(({ situation }) => situation.doxyWindows.filter(({ dismissed }) => !dismissed)),
+  );
   const [lead] = open;
   if (!lead) return null;
   return (
@@ -89,7 +91,10 @@ const WindowBanner = (): ReactElement | null => {
       announced
       icon={RECORD_ICONS.doxypep}
       title={t('today.doxy.bannerTitle')}
-      body={t('today.doxy.bannerBody', { when: format.when(lead.activityAt), deadline: format.when(lead.deadline) })}
+      body={t('today.doxy.bannerBody', {
+        when: format.when(lead.activityAt),
+        deadline: format.when(lead.deadline),
+      })}
       action={{
         label: t('today.warning.open'),
         onPress: () => navigation.navigate('ActivityDetail', { id: lead.activityId }),

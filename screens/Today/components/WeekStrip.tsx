@@ -40,7 +40,12 @@ const StripDay = memo(function StripDay({ day, state, isToday }: Props): ReactEl
   const mark = MARKS[state];
   const name = isToday ? t('common.today') : dayText(day, 'long');
   return (
-    <View accessible role="img" aria-label={t('today.week.day', { day: name, state: t(`today.week.${state}`) })} style={styles.day}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('today.week.day', { day: name, state: t(`today.week.${state}`) })}
+      style={styles.day}
+    >
       <AppText variant="caption" color={isToday ? 'accent' : 'muted'} maxFontSizeMultiplier={1.2}>
         {dayText(day, 'weekday')}
       </AppText>
@@ -79,7 +84,13 @@ export const WeekStrip = (): ReactElement => {
 const useStyles = themedStyles(({ colors }) => ({
   week: { flexDirection: 'row', paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
   day: { flex: 1, alignItems: 'center', gap: 2 },
-  number: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  number: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
   today: { borderWidth: 2, borderColor: colors.accent },
   good: { backgroundColor: colors.goodTint },
   caution: { backgroundColor: colors.cautionTint },
