@@ -14,6 +14,7 @@ import { SaveFooter } from '@/components/SaveFooter';
 import { MAX_PILLS_PER_INTAKE } from '@/constants/limits';
 import { loadRegimenAround } from '@/db/regimens';
 import type { Db } from '@/db/sql';
+import { useDeleteAndLeave } from '@/hooks/useDeleteAndLeave';
 import { useEditor } from '@/hooks/useEditor';
 import { useFormat, useZone } from '@/hooks/useFormat';
 import { useQuery } from '@/hooks/useQuery';
@@ -23,7 +24,7 @@ import { readClock } from '@/services/clock';
 import { readDatabase } from '@/services/database';
 import { t } from '@/services/i18n';
 import type { Format } from '@/services/i18n/format';
-import { ask, attempt, showSnack } from '@/store/feedback';
+import { ask, showSnack } from '@/store/feedback';
 import { deleteIntake, restoreIntake, saveIntake } from '@/store/intakes';
 import { requireFound, requirePast } from '@/store/refusal';
 import type { DoseRef, Intake, MedicationKind } from '@/types/medication';
@@ -107,12 +108,11 @@ export const IntakeForm = ({ kinds, edited, takenAt: startsAt, dose }: Props): R
     if (usualPills) resetField('pills', { defaultValue: String(usualPills) });
   }, [usualPills, resetField]);
 
-  const remove = (id: string): Promise<boolean> =>
-    attempt(async () => {
-      const intake = await deleteIntake(id);
-      editor.leave();
-      showSnack({ message: t('intake.deleted'), undo: () => restoreIntake(intake) });
-    });
+  const remove = useDeleteAndLeave(async () => {
+    const intake = await deleteIntake(requireFound(edited).id);
+    editor.leave();
+    return () => restoreIntake(intake);
+  }, t('intake.deleted'));
 
   const title = only
     ? t(edited ? 'intake.editTitleFor' : 'intake.addTitleFor', { name: t(`common.medication.${only}`) })
@@ -171,9 +171,7 @@ export const IntakeForm = ({ kinds, edited, takenAt: startsAt, dose }: Props): R
           />
         </Field>
       )}
-      {edited && (
-        <Button kind="danger" icon={Trash2} label={t('intake.delete')} onPress={() => remove(edited.id)} />
-      )}
+      {edited && <Button kind="danger" icon={Trash2} label={t('intake.delete')} onPress={remove} />}
     </Page>
   );
 };
