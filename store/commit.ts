@@ -37,8 +37,24 @@ const run = async <T>(write: Write<T> | null): Promise<T> => {
   return result as T;
 };
 
+let batching = false;
+
 /** Resolves once the write is committed and shown. If it rejects, nothing has changed. */
-export const commit = <T>(write: Write<T>): Promise<T> => run(write);
+export const commit = <T>(write: Write<T>): Promise<T> =>
+  batching ? writeDatabase((db) => write(db, readClock())) : run(write);
+
+/** The commands that `start` calls each get their own transaction, ahead of any later command, and are shown and published as one. */
+export const commitTogether = async <T>(start: () => Promise<T>[]): Promise<PromiseSettledResult<T>[]> => {
+  let started: Promise<T>[];
+  batching = true;
+  try {
+    started = start();
+  } finally {
+    batching = false;
+  }
+  const [results] = await Promise.all([Promise.allSettled(started), run(async () => undefined)]);
+  return results;
+};
 
 /** Reads the records again and replans: at launch, on return to the foreground, on a new day or zone. */
 export const refresh = (): Promise<void> => run<void>(null);
