@@ -1,20 +1,36 @@
 import { dequal } from 'dequal';
+import { type ActivityRecord, readActivity } from '@/db/activityRecord';
+import { writeKinks } from '@/db/kinks';
+import { readPlace, writePlace } from '@/db/places';
 import type { Db } from '@/db/sql';
-import { activities, activityPartners, dismissals, presses } from '@/db/tables';
+import { activities, activityPartners, dismissals, partners, presses } from '@/db/tables';
+import { searchKey } from '@/rules/text';
+import { t } from '@/services/i18n';
 import { newId } from '@/services/ids';
 import type { Activity, ActivityPartner, Participant } from '@/types/diary';
+import type { KinkChoice } from '@/types/kinks';
 import type { IntakeSource } from '@/types/medication';
+import type { PlaceChoice } from '@/types/places';
+import type { Dismissal } from '@/types/situation';
 import type { Instant, Present, Zone } from '@/types/time';
 import { commit } from './commit';
+import { showSnack } from './feedback';
+import { healthStoreName, removeHealthSample, syncHealthSample } from './healthSamples';
 import { requireFound, requirePast } from './refusal';
+
+/** Someone with a name and no id is a new partner, who is stored with the activity. */
+type DraftParticipant = Omit<Participant, 'name'> & Partial<Pick<Participant, 'name'>>;
 
 export type ActivityDraft = Pick<Activity, 'at' | 'solo'> &
   Partial<Pick<Activity, 'id' | 'condom' | 'placeId' | 'notes' | 'healthWanted'>> & {
-    participants: Omit<Participant, 'name'>[];
+    participants: DraftParticipant[];
+    kinks?: KinkChoice[];
+    /** In place of `placeId`, for a place that may be new. */
+    place?: PlaceChoice | null;
   };
 
-const linksOf = (activityId: string, { solo, participants }: ActivityDraft): ActivityPartner[] =>
-  (solo ? [] : participants).map(({ partnerId, trusted, hivStatus }, position) => ({
+const linksOf = (activityId: string, participants: DraftParticipant[]): ActivityPartner[] =>
+  participants.map(({ partnerId, trusted, hivStatus }, position) => ({
     activityId,
     position,
     partnerId,
@@ -22,9 +38,43 @@ const linksOf = (activityId: string, { solo, participants }: ActivityDraft): Act
     keptHivStatus: partnerId === null ? hivStatus : 'unknown',
   }));
 
-const writeActivity = async (db: Db, { now, zone }: Present, draft: ActivityDraft): Promise<string> => {
-  requirePast(draft.at, now, 'at');
-  const old = draft.id ? requireFound(await activities.first(db, 'WHERE id = ?', [draft.id])) : null;
+const storeNewPartners = async (
+  db: Db,
+  people: DraftParticipant[],
+  now: Instant,
+): Promise<DraftParticipant[]> => {
+  const stored: DraftParticipant[] = [];
+  for (const person of people) {
+    const { partnerId, name, trusted, hivStatus } = person;
+    if (partnerId !== null || !name) {
+      stored.push(person);
+      continue;
+    }
+    const id = newId();
+    await partners.put(db, [
+      {
+        id,
+        name,
+        nameKey: searchKey(name),
+        gender: 'undisclosed',
+        hivStatus,
+        trusted,
+        info: null,
+        createdAt: now,
+      },
+    ]);
+    stored.push({ ...person, partnerId: id });
+  }
+  return stored;
+};
+
+const writeActivity = async (
+  db: Db,
+  { now, zone }: Present,
+  { participants, kinks, place, ...fields }: ActivityDraft,
+): Promise<Activity> => {
+  requirePast(fields.at, now, 'at');
+  const old = fields.id ? requireFound(await activities.first(db, 'WHERE id = ?', [fields.id])) : null;
   const activity: Activity = {
     condom: null,
     placeId: null,
@@ -33,30 +83,42 @@ const writeActivity = async (db: Db, { now, zone }: Present, draft: ActivityDraf
     savedToHealth: false,
     healthSampleId: null,
     ...old,
-    ...draft,
+    ...fields,
     id: old?.id ?? newId(),
-    utcOffset: old?.at === draft.at ? old.utcOffset : zone.offsetAt(draft.at),
+    utcOffset: old?.at === fields.at ? old.utcOffset : zone.offsetAt(fields.at),
   };
+  if (place !== undefined) activity.placeId = place && (await writePlace(db, place));
   const { id } = activity;
-  const links = linksOf(id, draft);
+  const links = linksOf(id, activity.solo ? [] : await storeNewPartners(db, participants, now));
   if (old) {
     const oldLinks = await activityPartners.all(db, 'WHERE activityId = ? ORDER BY position', [id]);
+    const sameSample = old.at === activity.at && old.condom === activity.condom;
+    activity.savedToHealth &&= sameSample;
     // W8: a dismissal was about the activity as it was.
-    if (
-      !dequal([old.at, old.solo, old.condom, oldLinks], [activity.at, activity.solo, activity.condom, links])
-    ) {
+    if (!sameSample || old.solo !== activity.solo || !dequal(oldLinks, links)) {
       await dismissals.remove(db, 'WHERE activityId = ?', [id]);
     }
     await activityPartners.remove(db, 'WHERE activityId = ?', [id]);
   }
   await activities.put(db, [activity]);
   await activityPartners.put(db, links);
-  return id;
+  if (kinks) await writeKinks(db, { activityId: id }, kinks);
+  return activity;
+};
+
+/** Runs after the commit and is not waited for, so the health store can neither fail nor slow a save. */
+const updateSample = async ({ id, healthWanted, savedToHealth, healthSampleId }: Activity): Promise<void> => {
+  const upToDate = healthWanted ? savedToHealth : healthSampleId === null;
+  if (upToDate || (await syncHealthSample(id))) return;
+  showSnack({ message: t('activities.sampleFailed', { store: healthStoreName() }), failed: true });
 };
 
 /** Returns the activity's id. A field that is left out keeps its value. */
-export const saveActivity = (draft: ActivityDraft): Promise<string> =>
-  commit((db, present) => writeActivity(db, present, draft));
+export const saveActivity = async (draft: ActivityDraft): Promise<string> => {
+  const activity = await commit((db, present) => writeActivity(db, present, draft));
+  void updateSample(activity);
+  return activity.id;
+};
 
 export type SoloPress = { id: string; source: IntakeSource; at?: Instant; zone?: Zone };
 
@@ -70,8 +132,39 @@ export const logSolo = (press?: SoloPress): Promise<string | null> =>
         { id: press.id, at, source: press.source, medication: null, unanswered: false },
       ]);
     }
-    return writeActivity(db, { now, zone: press?.zone ?? zone }, { at, solo: true, participants: [] });
+    const present = { now, zone: press?.zone ?? zone };
+    return (await writeActivity(db, present, { at, solo: true, participants: [] })).id;
   });
 
-export const deleteActivity = (id: string): Promise<void> =>
-  commit((db) => activities.remove(db, 'WHERE id = ?', [id]));
+type Removed = ActivityRecord & { dismissed: Dismissal[] };
+
+/** A partner or place that has been deleted meanwhile stays deleted, and the partner's trust is kept (W2). */
+const restore = async (db: Db, removed: Removed): Promise<Activity> => {
+  const { id, participants, kinks, place, dismissed } = removed;
+  const people: DraftParticipant[] = [];
+  for (const person of participants) {
+    const partner = await partners.first(db, 'WHERE id = ?', [person.partnerId]);
+    people.push({ ...person, partnerId: partner?.id ?? null });
+  }
+  const placeId = (place && (await readPlace(db, place.id)))?.id ?? null;
+  const activity = { ...removed, placeId, savedToHealth: false };
+  await activities.put(db, [activity]);
+  await activityPartners.put(db, linksOf(id, people));
+  await writeKinks(db, { activityId: id }, kinks);
+  await dismissals.put(db, dismissed);
+  return activity;
+};
+
+/** Removes the activity and its health sample. Resolves with how to bring all of it back. */
+export const deleteActivity = async (id: string): Promise<() => Promise<void>> => {
+  const removed = await commit(async (db): Promise<Removed | null> => {
+    const record = await readActivity(db, id);
+    const dismissed = await dismissals.all(db, 'WHERE activityId = ?', [id]);
+    await activities.remove(db, 'WHERE id = ?', [id]);
+    return record && { ...record, dismissed };
+  });
+  if (removed && (removed.healthWanted || removed.healthSampleId !== null)) void removeHealthSample(removed);
+  return async () => {
+    if (removed) void updateSample(await commit((db) => restore(db, removed)));
+  };
+};

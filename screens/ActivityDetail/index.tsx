@@ -1,4 +1,61 @@
-import type { ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useCallback } from 'react';
+import { ActivityGone } from '@/components/activities/ActivityGone';
+import { Button } from '@/components/Button';
+import { HealthStoreStatus } from '@/components/healthStore/HealthStoreStatus';
+import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { readActivity } from '@/db/activityRecord';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/services/i18n';
+import { deleteActivity } from '@/store/activities';
+import { attempt, showSnack } from '@/store/feedback';
+import type { ScreenProps } from '@/types/navigation';
+import { Facts, Heading } from './components/Facts';
+import { Reasons } from './components/Reasons';
 
-export const ActivityDetailScreen = (): ReactElement => <Page title="ActivityDetail">{null}</Page>;
+export const ActivityDetailScreen = ({ navigation, route }: ScreenProps<'ActivityDetail'>): ReactElement => {
+  const { id } = route.params;
+  const query = useQuery(useCallback((db) => readActivity(db, id), [id]));
+
+  const remove = async (): Promise<void> => {
+    const undo = await deleteActivity(id);
+    // The second press of a double tap deletes nothing, so it must not go back again or replace the undo.
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    showSnack({ message: t('activities.detail.deleted'), undo });
+  };
+
+  return (
+    <Page
+      title={t('activities.detail.title')}
+      actions={
+        query.data && (
+          <IconButton
+            icon={Pencil}
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('ActivityEditor', { id })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(activity) =>
+          activity ? (
+            <>
+              <Heading activity={activity} />
+              <Reasons encounter={activity} />
+              <Facts activity={activity} />
+              <HealthStoreStatus activity={activity} />
+              <Button kind="danger" icon={Trash} label={t('common.delete')} onPress={() => attempt(remove)} />
+            </>
+          ) : (
+            <ActivityGone />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+};

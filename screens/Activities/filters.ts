@@ -1,0 +1,26 @@
+import type { ActivityFilter } from '@/db/activityList';
+import { instantOf } from '@/rules/time';
+import type { Partner } from '@/types/diary';
+import type { KinkMatch } from '@/types/kinks';
+import type { Day, Zone } from '@/types/time';
+
+/** Null matches everything. Both days are included. */
+export type Filters = {
+  solo: boolean | null;
+  partner: Pick<Partner, 'id' | 'name'> | null;
+  days: { first: Day | null; last: Day | null } | null;
+  kink: KinkMatch | null;
+};
+
+export const NO_FILTERS: Filters = { solo: null, partner: null, days: null, kink: null };
+
+export const countActive = (filters: Filters): number =>
+  Object.values(filters).filter((value) => value !== null).length;
+
+export const toActivityFilter = ({ solo, partner, days, kink }: Filters, zone: Zone): ActivityFilter => ({
+  solo,
+  kink,
+  partnerId: partner?.id,
+  from: days?.first == null ? null : instantOf(days.first, 0, zone),
+  until: days?.last == null ? null : instantOf(days.last + 1, 0, zone),
+});

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { peopleText } from '@/components/activities/titles';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { RECORD_ICONS } from '@/components/icons';
+import { doxyTitle, followUpText } from '@/components/warnings/outcomeLines';
+import { warningWording } from '@/components/warnings/wording';
+import { useFormat, useToday } from '@/hooks/useFormat';
+import { useOutcome } from '@/hooks/useOutcome';
+import { type Exemption, untrustedIn } from '@/rules/exposure';
+import type { DoxyOutcome, NoWarning } from '@/rules/outcome';
+import { t } from '@/services/i18n';
+import { spanText } from '@/services/i18n/format';
+import { useEvaluated } from '@/store/app';
+import { restoreWarnings } from '@/store/dismissals';
+import { attempt } from '@/store/feedback';
+import type { Encounter } from '@/types/diary';
+import type { Dismissal, Warning } from '@/types/situation';
+import type { Instant } from '@/types/time';
+
+const NoWarningNote = ({ reason }: { reason: NoWarning | Exemption | 'inactive' }): ReactElement => (
+  <Banner title={t(`warnings.none.${reason}.title`)} body={t(`warnings.none.${reason}.body`)} />
+);
+
+/** W8: the way back for a warning that was dismissed on Today. */
+const BringBack = ({ title, ...dismissal }: Dismissal & { title: string }): ReactElement => (
+  <>
+    <AppText variant="label">{t('activities.detail.dismissed')}</AppText>
+    <Button
+      compact
+      label={t('activities.detail.bringBack')}
+      spokenLabel={`${t('activities.detail.bringBack')}: ${title}`}
+      onPress={() => attempt(() => restoreWarnings([dismissal]))}
+    />
+  </>
+);
+
+type WarningProps = { warning: Warning; now: Instant; pillOverdue: boolean };
+
+const PrepWarning = ({ warning, ...context }: WarningProps): ReactElement => {
+  const { kind, activityId, activityAt, retestDay, dismissed } = warning;
+  const navigation = useNavigation();
+  const today = useToday();
+  const wording = warningWording(warning, { ...context, format: useFormat() });
+  // W7: the first test is for now, and the second for the day that settles it.
+  const testedSince = useEvaluated(({ records }) => (records.lastHivResultAt ?? -Infinity) > activityAt);
+  const planTest = {
+    label: t('activities.detail.planTest'),
+    onPress: () =>
+      navigation.navigate('AppointmentEditor', {
+        hivTest: true,
+        day: testedSince ? Math.max(today, retestDay) : today,
+      }),
+  };
+  return (
+    <Banner
+      {...wording}
+      tone={kind === 'condom' ? 'accent' : 'caution'}
+      action={kind === 'test' ? planTest : undefined}
+    >
+      {dismissed && <BringBack title={wording.title} activityId={activityId} kind={kind} />}
+    </Banner>
+  );
+};
+
+const DoxyNote = ({ doxy, now }: { doxy: DoxyOutcome; now: Instant }): ReactElement => {
+  const format = useFormat();
+  const title = doxyTitle(doxy, format);
+  if (doxy.type !== 'open') return <Banner icon={RECORD_ICONS.doxypep} title={title} />;
+  const { window, notBefore } = doxy;
+  const left = spanText(window.deadline - now);
+  return (
+    <Banner
+      tone="caution"
+      icon={RECORD_ICONS.doxypep}
+      title={title}
+      body={
+        notBefore === null
+          ? t('warnings.doxy.take', { left })
+          : t('warnings.doxy.wait', { left, from: format.when(notBefore) })
+      }
+    >
+      {window.dismissed && <BringBack title={title} activityId={window.activityId} kind="doxypep" />}
+    </Banner>
+  );
+};
+
+type Props = { encounter: Encounter };
+
+/** The activity's warnings and why it has them, or why it has none. */
+export const Reasons = ({ encounter }: Props): ReactElement => {
+  const { outcome, now } = useOutcome(encounter);
+  const format = useFormat();
+  if (outcome.exemption) return <NoWarningNote reason={outcome.exemption} />;
+  const { prep, doxy, pillOverdue } = outcome;
+  if (!prep && !doxy) return <NoWarningNote reason="inactive" />;
+
+  const followUps = followUpText(outcome, format);
+  const untrusted = untrustedIn(encounter);
+  return (
+    <>
+      {prep?.type === 'warning' && <PrepWarning warning={prep.warning} now={now} pillOverdue={pillOverdue} />}
+      {prep && prep.type !== 'warning' && <NoWarningNote reason={prep.type} />}
+      {followUps !== null && <Banner tone="caution" icon={RECORD_ICONS.prep} title={followUps} />}
+      {doxy && <DoxyNote doxy={doxy} now={now} />}
+      <AppText variant="small" color="muted">
+        {untrusted.length === 0
+          ? t('activities.detail.nobody')
+          : t('activities.detail.untrusted', { names: peopleText(untrusted) })}
+      </AppText>
+    </>
+  );
+};
