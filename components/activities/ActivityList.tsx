@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
-import type { ActivityFilter, ListedActivity } from '@/db/activityList';
-import { useActivityPages } from '@/hooks/useActivityPages';
+import { type ActivityFilter, listActivities, type ListedActivity } from '@/db/activityList';
+import { usePages } from '@/hooks/usePages';
 import { t } from '@/services/i18n';
 import { SPACE } from '@/theme/tokens';
 import { EmptyState } from '../EmptyState';
@@ -22,7 +22,7 @@ const drawRow: ListRenderItem<ListedActivity> = ({ item }) => <ActivityRow activ
 
 /** The matching activities, newest first, for a `Page` with `scroll={false}`. */
 export const ActivityList = ({ filter, header, empty }: Props): ReactElement => {
-  const { query, loadMore } = useActivityPages(filter);
+  const { query, loadMore } = usePages(listActivities, filter);
   return (
     <FlatList
       tabIndex={0}

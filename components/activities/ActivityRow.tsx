@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat, useZone } from '@/hooks/useFormat';
@@ -17,6 +16,7 @@ import { Badge } from '../Badge';
 import { Glyph } from '../Glyph';
 import { RECORD_ICONS } from '../icons';
 import { IconTile } from '../IconTile';
+import { TrustedBadge } from '../partners/TrustedBadge';
 import { Touch } from '../Touch';
 import { Wrap } from '../Wrap';
 import { encounterTitle, isolated } from './titles';
@@ -51,7 +51,7 @@ export const ActivityRow = ({ activity }: Props): ReactElement => {
         </AppText>
         {(trusted || warning || windowOpen) && (
           <Wrap style={styles.badges}>
-            {trusted && <Badge icon={UserCheck} label={t('activities.trusted')} />}
+            {trusted && <TrustedBadge />}
             {warning && (
               <Badge
                 tone={warning === 'condom' ? undefined : 'caution'}

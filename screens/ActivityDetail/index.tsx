@@ -1,17 +1,17 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useCallback } from 'react';
-import { ActivityGone } from '@/components/activities/ActivityGone';
+import { Gone } from '@/components/partners/Gone';
 import { Button } from '@/components/Button';
 import { HealthStoreStatus } from '@/components/healthStore/HealthStoreStatus';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { readActivity } from '@/db/activityRecord';
+import { useDeleteAndLeave } from '@/hooks/useDeleteAndLeave';
 import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/services/i18n';
 import { deleteActivity } from '@/store/activities';
-import { attempt, showSnack } from '@/store/feedback';
 import type { ScreenProps } from '@/types/navigation';
 import { Facts, Heading } from './components/Facts';
 import { Reasons } from './components/Reasons';
@@ -19,14 +19,7 @@ import { Reasons } from './components/Reasons';
 export const ActivityDetailScreen = ({ navigation, route }: ScreenProps<'ActivityDetail'>): ReactElement => {
   const { id } = route.params;
   const query = useQuery(useCallback((db) => readActivity(db, id), [id]));
-
-  const remove = async (): Promise<void> => {
-    const undo = await deleteActivity(id);
-    // The second press of a double tap deletes nothing, so it must not go back again or replace the undo.
-    if (!navigation.isFocused()) return;
-    navigation.goBack();
-    showSnack({ message: t('activities.detail.deleted'), undo });
-  };
+  const remove = useDeleteAndLeave(() => deleteActivity(id), t('activities.detail.deleted'));
 
   return (
     <Page
@@ -49,10 +42,10 @@ export const ActivityDetailScreen = ({ navigation, route }: ScreenProps<'Activit
               <Reasons encounter={activity} />
               <Facts activity={activity} />
               <HealthStoreStatus activity={activity} />
-              <Button kind="danger" icon={Trash} label={t('common.delete')} onPress={() => attempt(remove)} />
+              <Button kind="danger" icon={Trash} label={t('common.delete')} onPress={remove} />
             </>
           ) : (
-            <ActivityGone />
+            <Gone />
           )
         }
       </Loaded>

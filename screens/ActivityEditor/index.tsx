@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback } from 'react';
-import { ActivityGone } from '@/components/activities/ActivityGone';
+import { Gone } from '@/components/partners/Gone';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { type ActivityRecord, readActivity } from '@/db/activityRecord';
@@ -35,7 +35,7 @@ export const ActivityEditorScreen = ({ route }: ScreenProps<'ActivityEditor'>): 
     <ActivityForm key={id} title={title} {...query.data} />
   ) : (
     <Page title={title}>
-      <Loaded query={query}>{() => <ActivityGone />}</Loaded>
+      <Loaded query={query}>{() => <Gone />}</Loaded>
     </Page>
   );
 };

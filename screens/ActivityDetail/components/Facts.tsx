@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { encounterTitle, peopleText } from '@/components/activities/titles';
@@ -11,6 +10,7 @@ import { Field } from '@/components/fields/Field';
 import { RECORD_ICONS } from '@/components/icons';
 import { IconTile } from '@/components/IconTile';
 import { KinkBadges } from '@/components/kinks/KinkBadges';
+import { TRUST_ICON } from '@/components/partners/TrustedBadge';
 import { Row } from '@/components/Row';
 import type { ActivityRecord } from '@/db/activityRecord';
 import { useFormat, useZone } from '@/hooks/useFormat';
@@ -48,7 +48,7 @@ export const Facts = ({ activity }: Props): ReactElement => {
             return (
               <Row
                 key={id ?? index}
-                icon={trusted ? UserCheck : User}
+                icon={trusted ? TRUST_ICON : User}
                 title={peopleText([person])}
                 detail={t(`activities.${trust}`)}
                 onPress={id === null ? undefined : () => navigation.navigate('PartnerDetail', { id })}
