@@ -1,0 +1,130 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppText } from '@/components/AppText';
+import { Overlays } from '@/components/Overlays';
+import { evaluate } from '@/rules/situation';
+import { TodayScreen } from '@/screens/Today';
+import { successHaptic } from '@/services/haptics';
+import { currentEvaluated, showEvaluated } from '@/store/app';
+import { useFeedback } from '@/store/feedback';
+import { confirmDose } from '@/store/intakes';
+import { saveMedication } from '@/store/medications';
+import { outputsSettled } from '@/store/outputs';
+import { setPreferences } from '@/store/preferences';
+import { updateProfile } from '@/store/profile';
+import { clock, readClock } from '../support/clock';
+import { freshInstall, openAppAt } from '../support/device';
+import { notificationCenter, notifications } from '../support/notifications';
+import { sqlite } from '../support/sqlite';
+
+jest.mock('@/services/haptics');
+jest.mock('@/components/keyboard', () => require('@/components/keyboard/index.web'));
+jest.mock('@/components/AppText', () => ({
+  AppText: jest.fn(jest.requireActual('@/components/AppText').AppText),
+}));
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 0, left: 0, right: 0, bottom: 0 },
+};
+
+const openToday = async () => {
+  await outputsSettled();
+  render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <Overlays>
+        <NavigationContainer>
+          <TodayScreen />
+        </NavigationContainer>
+      </Overlays>
+    </SafeAreaProvider>,
+  );
+  await act(outputsSettled);
+};
+
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  useFeedback.setState({ snack: null, dialog: null });
+  await freshInstall();
+  await updateProfile({ knownZone: 'Europe/Berlin' });
+  await saveMedication('art', { times: [8 * 60, 20 * 60], pillsLeft: 30 });
+});
+
+test.each(['INSERT INTO intakes', 'COMMIT'])(
+  'a write that fails at %s is not shown as taken',
+  async (failing) => {
+    await openToday();
+    sqlite.beforeStatement = (sql) => {
+      if (sql.startsWith(failing)) throw new Error('database or disk is full');
+    };
+    await press(/^Confirm/);
+    await screen.findByText(/could not be saved/);
+    expect(screen.queryByText('Taken')).toBeNull();
+    expect(screen.queryByText('Undo')).toBeNull();
+    expect(screen.getByText('30 pills left')).toBeTruthy();
+    expect(successHaptic).not.toHaveBeenCalled();
+
+    sqlite.beforeStatement = null;
+    await press(/^Confirm/);
+    await screen.findByText('Taken');
+    expect(screen.getByText('29 pills left')).toBeTruthy();
+    expect(successHaptic).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('a passing minute redraws the countdown and no other text', async () => {
+  await openToday();
+  AppText.mockClear();
+  clock.set('2027-03-01T07:01:00+01:00');
+  const { records } = currentEvaluated();
+  act(() => showEvaluated(records, evaluate(records, readClock()), readClock(), false));
+  expect(AppText.mock.calls.map(([{ children }]) => children)).toEqual(['Today, in 59 min']);
+});
+
+describe('a press outside the app that named no clear dose', () => {
+  beforeEach(async () => {
+    await openAppAt('2027-03-01T15:00:00+01:00');
+    await confirmDose({ medication: 'art', source: 'widget', press: { id: 'press' } });
+    await openAppAt('2027-03-01T18:00:00+01:00');
+    await openToday();
+    await press('Choose the dose');
+  });
+
+  test('is logged for the chosen dose, at the time of the press', async () => {
+    await press(/^The earlier dose/);
+    await screen.findByText('29 pills left');
+    expect(screen.queryByText(/not logged yet/)).toBeNull();
+    expect(currentEvaluated().records.regimens.art.intakes).toMatchObject([
+      { slot: 0, source: 'widget', takenAt: Date.parse('2027-03-01T15:00:00+01:00') },
+    ]);
+  });
+
+  test('can be discarded', async () => {
+    await press('Log nothing');
+    await waitFor(() => expect(screen.queryByText(/not logged yet/)).toBeNull());
+    expect(currentEvaluated().records.regimens.art.intakes).toEqual([]);
+  });
+});
+
+test('a hidden pill counter shows neither the count nor low stock', async () => {
+  await saveMedication('art', { pillsLeft: 3 });
+  await openToday();
+  expect(screen.getByText('3 pills left')).toBeTruthy();
+  act(() => setPreferences({ showPillCounter: false }));
+  expect(screen.queryByText(/pills left|Runs out/)).toBeNull();
+});
+
+test('reminders that the system refused are reported until a retry sets them', async () => {
+  notifications.reset();
+  const add = jest.spyOn(notificationCenter, 'add').mockRejectedValue(new Error('refused'));
+  await openAppAt('2027-03-01T07:05:00+01:00');
+  await openToday();
+  expect(screen.getByText('Some reminders could not be set')).toBeTruthy();
+  add.mockRestore();
+  await press('Try again');
+  await waitFor(() => expect(screen.queryByText('Some reminders could not be set')).toBeNull());
+  expect(notifications.pending()).not.toEqual([]);
+});
