@@ -1,12 +1,14 @@
 /** Commands that set a medication up, hide it and keep its pill count. */
 import { addToPillCount, loadRegimenAround, storeRegimen } from '@/db/regimens';
 import type { Db } from '@/db/sql';
-import { medications, refills } from '@/db/tables';
+import { medications, profileTable, refills } from '@/db/tables';
 import { timesAreSpaced } from '@/rules/daily';
+import { rivalOf } from '@/rules/ownStatus';
 import { draftOf, hiddenRegimen, savedRegimen } from '@/rules/setUp';
 import { t } from '@/services/i18n';
 import { newId } from '@/services/ids';
 import type { MedicationDraft, MedicationKind } from '@/types/medication';
+import type { OwnHivStatus } from '@/types/profile';
 import type { Present } from '@/types/time';
 import { commit } from './commit';
 import { Refusal, requireFound } from './refusal';
@@ -38,6 +40,19 @@ export const writeHidden = async (db: Db, present: Present, kind: MedicationKind
  */
 export const saveMedication = (kind: MedicationKind, changes: MedicationChanges): Promise<void> =>
   commit((db, present) => writeMedication(db, present, kind, changes));
+
+/** What the user's set-up calls: `saveMedication`, which also hides the rival and sets the status that they agreed to. */
+export const adoptMedication = (
+  kind: MedicationKind,
+  changes: MedicationChanges,
+  hivStatus: OwnHivStatus,
+): Promise<void> =>
+  commit(async (db, present) => {
+    const rival = rivalOf(kind);
+    if (rival) await writeHidden(db, present, rival);
+    await profileTable.update(db, { hivStatus }, '');
+    await writeMedication(db, present, kind, changes);
+  });
 
 export const showMedication = (kind: MedicationKind): Promise<void> => saveMedication(kind, {});
 
