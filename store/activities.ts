@@ -72,7 +72,7 @@ const writeActivity = async (
   db: Db,
   { now, zone }: Present,
   { participants, kinks, place, ...fields }: ActivityDraft,
-): Promise<Activity> => {
+): Promise<{ old: Activity | null; activity: Activity }> => {
   requirePast(fields.at, now, 'at');
   const old = fields.id ? requireFound(await activities.first(db, 'WHERE id = ?', [fields.id])) : null;
   const activity: Activity = {
@@ -103,20 +103,24 @@ const writeActivity = async (
   await activities.put(db, [activity]);
   await activityPartners.put(db, links);
   if (kinks) await writeKinks(db, { activityId: id }, kinks);
-  return activity;
+  return { old, activity };
 };
 
+/** A crash can leave a sample whose id was never stored, so wanting one counts as having one. */
+const mayHaveSample = ({ healthWanted, healthSampleId }: Activity): boolean =>
+  healthWanted || healthSampleId !== null;
+
 /** Runs after the commit and is not waited for, so the health store can neither fail nor slow a save. */
-const updateSample = async ({ id, healthWanted, savedToHealth, healthSampleId }: Activity): Promise<void> => {
-  const upToDate = healthWanted ? savedToHealth : healthSampleId === null;
-  if (upToDate || (await syncHealthSample(id))) return;
+const updateSample = async (id: string): Promise<void> => {
+  if (await syncHealthSample(id)) return;
   showSnack({ message: t('activities.sampleFailed', { store: healthStoreName() }), failed: true });
 };
 
 /** Returns the activity's id. A field that is left out keeps its value. */
 export const saveActivity = async (draft: ActivityDraft): Promise<string> => {
-  const activity = await commit((db, present) => writeActivity(db, present, draft));
-  void updateSample(activity);
+  const { old, activity } = await commit((db, present) => writeActivity(db, present, draft));
+  const sampleStale = activity.healthWanted ? !activity.savedToHealth : old !== null && mayHaveSample(old);
+  if (sampleStale) void updateSample(activity.id);
   return activity.id;
 };
 
@@ -133,13 +137,13 @@ export const logSolo = (press?: SoloPress): Promise<string | null> =>
       ]);
     }
     const present = { now, zone: press?.zone ?? zone };
-    return (await writeActivity(db, present, { at, solo: true, participants: [] })).id;
+    return (await writeActivity(db, present, { at, solo: true, participants: [] })).activity.id;
   });
 
 type Removed = ActivityRecord & { dismissed: Dismissal[] };
 
 /** A partner or place that has been deleted meanwhile stays deleted, and the partner's trust is kept (W2). */
-const restore = async (db: Db, removed: Removed): Promise<Activity> => {
+const restore = async (db: Db, removed: Removed): Promise<void> => {
   const { id, participants, kinks, place, dismissed } = removed;
   const people: DraftParticipant[] = [];
   for (const person of participants) {
@@ -147,12 +151,10 @@ const restore = async (db: Db, removed: Removed): Promise<Activity> => {
     people.push({ ...person, partnerId: partner?.id ?? null });
   }
   const placeId = (place && (await readPlace(db, place.id)))?.id ?? null;
-  const activity = { ...removed, placeId, savedToHealth: false };
-  await activities.put(db, [activity]);
+  await activities.put(db, [{ ...removed, placeId, savedToHealth: false }]);
   await activityPartners.put(db, linksOf(id, people));
   await writeKinks(db, { activityId: id }, kinks);
   await dismissals.put(db, dismissed);
-  return activity;
 };
 
 /** Removes the activity and its health sample. Resolves with how to bring all of it back. */
@@ -163,8 +165,10 @@ export const deleteActivity = async (id: string): Promise<() => Promise<void>> =
     await activities.remove(db, 'WHERE id = ?', [id]);
     return record && { ...record, dismissed };
   });
-  if (removed && (removed.healthWanted || removed.healthSampleId !== null)) void removeHealthSample(removed);
+  if (removed && mayHaveSample(removed)) void removeHealthSample(removed);
   return async () => {
-    if (removed) void updateSample(await commit((db) => restore(db, removed)));
+    if (!removed) return;
+    await commit((db) => restore(db, removed));
+    if (mayHaveSample(removed)) void updateSample(id);
   };
 };
