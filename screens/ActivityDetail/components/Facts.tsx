@@ -16,7 +16,6 @@ import type { ActivityRecord } from '@/db/activityRecord';
 import { useFormat, useZone } from '@/hooks/useFormat';
 import { dayOf } from '@/rules/time';
 import { t } from '@/services/i18n';
-import { SPACE } from '@/theme/tokens';
 
 type Props = { activity: ActivityRecord };
 
