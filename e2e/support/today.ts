@@ -19,3 +19,9 @@ export const cardAction = async (page, name, action) => {
     .getByRole('button', { name: new RegExp(`^${action}`) })
     .click();
 };
+
+/** A day of the week strip, named like "Friday, 5 March: missed" or "Today: taken". */
+export const stripDay = (page, name) => page.getByRole('img', { name });
+
+/** A Berlin time in March 2027, before the clocks change. The 1st is a Monday. */
+export const march = (day, time) => `2027-03-${String(day).padStart(2, '0')}T${time}:00+01:00`;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hash from 'lucide-react-native/icons/hash';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
@@ -15,6 +16,7 @@ import { Row } from '@/components/Row';
 import { closeSheet, openSheet } from '@/components/sheet';
 import { Touch } from '@/components/Touch';
 import { useFormat, useToday } from '@/hooks/useFormat';
+import { useMedicationActions } from '@/hooks/useMedicationActions';
 import { timesOn } from '@/rules/daily';
 import { t } from '@/services/i18n';
 import type { Tone } from '@/theme';
@@ -51,6 +53,7 @@ const action = (icon: Icon, title: string, run: () => unknown, detail?: string):
 /** The medication's name and dose. A press opens its sheet of actions. */
 export const CardHeader = ({ regimen, lastIntake, tint }: Props): ReactElement => {
   const { navigate } = useNavigation();
+  const { hide } = useMedicationActions();
   const format = useFormat();
   const medication = regimen.kind;
   const name = t(`common.medication.${medication}`);
@@ -83,6 +86,7 @@ export const CardHeader = ({ regimen, lastIntake, tint }: Props): ReactElement =
         {action(SlidersHorizontal, t('today.sheet.edit'), () =>
           navigate('MedicationSetup', { kind: medication }),
         )}
+        {action(EyeOff, t('today.sheet.hide'), () => hide(medication), t('today.sheet.hideDetail'))}
       </>,
     );
 
