@@ -1,7 +1,7 @@
 import { button } from './app';
 
 /** An Exif segment that says "turn right by 90°" and "taken at 52°31′12″ N, 13°24′ E". */
-export const GPS_EXIF = Buffer.from(
+const GPS_EXIF = Buffer.from(
   [
     'ffe1 0094 457869660000 4d4d002a00000008',
     '0002 011200030000000100060000 882500040000000100000026 00000000',
