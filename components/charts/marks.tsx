@@ -21,7 +21,7 @@ export const Marks = ({ mark, centres, radius }: Props): ReactElement => {
   return (
     <Path
       testID={`marks-${mark}`}
-      d={centres.map(([x, y]) => `M${x.toFixed(1)} ${y.toFixed(1)}${shape}`).join('')}
+      d={[...new Set(centres.map(([x, y]) => `M${x.toFixed(1)} ${y.toFixed(1)}${shape}`))].join('')}
       fill={mark === 'exact' ? colors.accent : colors.card}
       stroke={colors.accent}
       strokeWidth={radius * 0.4}

@@ -1,4 +1,52 @@
-import type { ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useCallback } from 'react';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { Gone } from '@/components/partners/Gone';
+import { readAppointment } from '@/db/appointments';
+import { useDeleteAndLeave } from '@/hooks/useDeleteAndLeave';
+import { useQuery } from '@/hooks/useQuery';
+import { t } from '@/services/i18n';
+import { deleteAppointment, restoreAppointment } from '@/store/appointments';
+import type { ScreenProps } from '@/types/navigation';
+import { AppointmentFacts } from './components/AppointmentFacts';
+import { StatusOffer } from './components/StatusOffer';
 
-export const AppointmentDetailScreen = (): ReactElement => <Page title="AppointmentDetail">{null}</Page>;
+export const AppointmentDetailScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'AppointmentDetail'>): ReactElement => {
+  const { id } = route.params;
+  const query = useQuery(useCallback((db) => readAppointment(db, id), [id]));
+  const edit = (): void => navigation.navigate('AppointmentEditor', { id });
+  const remove = useDeleteAndLeave(async () => {
+    const record = await deleteAppointment(id);
+    return () => restoreAppointment(record);
+  }, t('health.detail.deleted'));
+  return (
+    <Page
+      title={t('health.detail.title')}
+      actions={query.data && <IconButton icon={Pencil} label={t('common.edit')} onPress={edit} />}
+    >
+      <Loaded query={query}>
+        {(appointment) =>
+          appointment ? (
+            <>
+              <StatusOffer results={appointment.results} />
+              <AppointmentFacts appointment={appointment} />
+              {appointment.status !== 'cancelled' && (
+                <Button kind="secondary" label={t('health.detail.addResults')} onPress={edit} />
+              )}
+              <Button kind="danger" icon={Trash} label={t('health.detail.delete')} onPress={remove} />
+            </>
+          ) : (
+            <Gone />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+};
