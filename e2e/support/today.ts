@@ -6,6 +6,9 @@ export const confirmButton = (page, name) => doseCard(page, name).getByRole('but
 
 /** Presses a card's Confirm, waits until the dose is stored, and puts the snackbar away. */
 export const confirmDose = async (page, name) => {
+  // The snackbar of an earlier dose would pass for this one's.
+  await button(page, 'Hide this message').evaluateAll((shown) => shown.forEach((close) => close.click()));
+  await expect(button(page, 'Hide this message')).toBeHidden();
   await confirmButton(page, name).click();
   await expect(page.getByRole('status').getByText(`${name} logged`)).toBeVisible();
   await button(page, 'Hide this message').click();

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { RECORD_ICONS } from '@/components/icons';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { Gone } from '@/components/partners/Gone';
 import type { Db } from '@/db/sql';
 import { intakes } from '@/db/tables';
 import { useQuery } from '@/hooks/useQuery';
@@ -67,9 +68,7 @@ const StoredIntake = ({ id }: { id: string }): ReactElement => {
     return <IntakeForm kinds={[intake.medication]} edited={intake} takenAt={intake.takenAt} dose={null} />;
   return (
     <Page title={t('intake.editTitle')}>
-      <Loaded query={query}>
-        {() => <EmptyState icon={RECORD_ICONS.art} title={t('common.errors.gone')} />}
-      </Loaded>
+      <Loaded query={query}>{() => <Gone />}</Loaded>
     </Page>
   );
 };

@@ -94,7 +94,8 @@ const dailyReadout = (source: ReadoutSource): Readout => {
 const onDemandReadout = (source: ReadoutSource): Readout => {
   const { standing, course, protection } = source;
   if (standing.nextDoseAt !== null) return nextDoseReadout(standing.nextDoseAt, source);
-  if (course) return { label: t('today.status.courseFinished'), icon: Check };
+  if (course)
+    return { label: t('today.status.courseFinished'), icon: Check, line: t('today.status.nothingOwed') };
   return { label: t('today.status.idle'), line: protection ? t('today.status.beforeSex') : undefined };
 };
 

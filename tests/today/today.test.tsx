@@ -9,7 +9,7 @@ import { successHaptic } from '@/services/haptics';
 import { currentEvaluated, showEvaluated } from '@/store/app';
 import { useFeedback } from '@/store/feedback';
 import { confirmDose } from '@/store/intakes';
-import { saveMedication } from '@/store/medications';
+import { hideMedication, saveMedication } from '@/store/medications';
 import { outputsSettled } from '@/store/outputs';
 import { setPreferences } from '@/store/preferences';
 import { updateProfile } from '@/store/profile';
@@ -127,4 +127,26 @@ test('reminders that the system refused are reported until a retry sets them', a
   await press('Try again');
   await waitFor(() => expect(screen.queryByText('Some reminders could not be set')).toBeNull());
   expect(notifications.pending()).not.toEqual([]);
+});
+
+describe('daily PrEP', () => {
+  beforeEach(async () => {
+    await hideMedication('art');
+    await saveMedication('prep', { times: [9 * 60], alreadyTaking: true });
+  });
+
+  test('is protected, but never plainly so with a pill overdue', async () => {
+    await openToday();
+    expect(screen.getByText('Protected')).toBeTruthy();
+    await act(() => openAppAt('2027-03-01T12:00:00+01:00'));
+    expect(screen.queryByText('Protected')).toBeNull();
+    expect(screen.getByText('Protected, but a pill is overdue')).toBeTruthy();
+  });
+
+  test('shows no protection state with a positive status, and says that it is not treatment', async () => {
+    await updateProfile({ hivStatus: 'positive' });
+    await openToday();
+    expect(screen.getByText('PrEP is not treatment for HIV')).toBeTruthy();
+    expect(screen.queryByText(/protected/i)).toBeNull();
+  });
 });

@@ -54,14 +54,18 @@ const contentOf = (props: Props, format: Format): InsetContent => {
   const span = from
     ? t('today.protection.fromUntil', { from, until })
     : t('today.protection.until', { until });
-  const body = until ? span : '';
+  // P4: a finished course covers the sex that it was for, and is no green light for more.
+  const finished = course?.owed.length === 0;
+  const advice = t(`today.protection.${finished ? 'newPills' : course ? 'keepCourse' : 'keepDaily'}`);
+  const body = until ? `${span} ${advice}` : advice;
   if (standing.phase === 'overdue')
     return { icon: ShieldAlert, tone: 'caution', title: t('today.protection.protectedOverdue'), body };
-  const title = t('today.protection.protected');
-  // P4: a finished course covers the sex that it was for, and is no green light for more.
-  return course?.owed.length === 0
-    ? { icon: ShieldCheck, title, body: `${body} ${t('today.protection.newPills')}` }
-    : { icon: ShieldCheck, tone: 'good', title, body };
+  return {
+    icon: ShieldCheck,
+    tone: finished ? undefined : 'good',
+    title: t('today.protection.protected'),
+    body,
+  };
 };
 
 export const ProtectionNote = (props: Props): ReactElement => (

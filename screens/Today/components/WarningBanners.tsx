@@ -89,6 +89,7 @@ const WindowBanner = (): ReactElement | null => {
   return (
     <Banner
       announced
+      tone="caution"
       icon={RECORD_ICONS.doxypep}
       title={t('today.doxy.bannerTitle')}
       body={t('today.doxy.bannerBody', {
