@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { registerBackgroundWork } from './store/background';
 
+registerBackgroundWork();
 registerRootComponent(App);

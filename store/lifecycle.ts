@@ -5,16 +5,16 @@ import { evaluate, nextDeadline } from '@/rules/situation';
 import { dayOf } from '@/rules/time';
 import { readClock } from '@/services/clock';
 import { notificationCenter } from '@/services/reminders/center';
+import { surfaces } from '@/services/surfaces';
 import { showEvaluated, useApp, usePresent } from './app';
-import { refresh } from './commit';
 import { attempt } from './feedback';
-import { confirmDose } from './intakes';
+import { catchUp, pressesAreWaiting, receiveNotificationPress } from './inbox';
 import { usePreferences } from './preferences';
 
-/** Reads the database and replans. Before the first success, a failure is what the app shows. */
+/** Imports the inbox, reads the database and replans. Before the first success, a failure is what the app shows. */
 export const wake = async (): Promise<void> => {
   try {
-    await refresh();
+    await catchUp();
   } catch (error) {
     useApp.setState(useApp.getState().evaluated ? { remindersFailed: true } : { startFailure: error });
   }
@@ -28,6 +28,8 @@ const tick = (): void => {
   const sameMinute = Math.floor(present.now / MINUTE) === Math.floor(shownAt / MINUTE);
   const sameZone = present.zone === evaluated.zone;
   if (sameMinute && sameZone && present.now < nextDeadline(evaluated.situation, shownAt)) return;
+  // The records in memory would show a dose that was confirmed outside the app as overdue.
+  if (pressesAreWaiting()) return;
 
   // The records in memory answer at once, so the screen moves on even if the database cannot be read.
   showEvaluated(evaluated.records, evaluate(evaluated.records, present), present, false);
@@ -42,9 +44,10 @@ export const keepCurrent = (): (() => void) => {
     tick();
     void wake();
   });
-  const stopPresses = notificationCenter.onConfirm(({ id, medication, dose }) => {
-    void attempt(() => confirmDose({ medication, dose, source: 'notification', press: { id } }));
+  const stopPresses = notificationCenter.onConfirm((press) => {
+    void attempt(() => receiveNotificationPress(press));
   });
+  const stopInbox = surfaces.onPress(() => void wake());
   const stopPreferences = usePreferences.subscribe((now, before) => {
     const published = ['discreetTheme', 'showPillCounter', 'liveStatusEnabled', 'clockStyle'] as const;
     if (useApp.getState().evaluated && published.some((key) => now[key] !== before[key])) void wake();
@@ -53,6 +56,7 @@ export const keepCurrent = (): (() => void) => {
     clearInterval(timer);
     appState.remove();
     stopPresses();
+    stopInbox();
     stopPreferences();
   };
 };

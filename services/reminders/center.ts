@@ -1,13 +1,26 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { DAY, MINUTE } from '@/constants/time';
 import type { NotificationPermission, ReminderRequest } from '@/types/reminder';
+import { readClock } from '../clock';
 import { t } from '../i18n';
-import type { NotificationCenter, NotificationPress } from './types';
+import { nativeSurfaces } from '../surfaces/native';
+import {
+  CHECK_ID,
+  CONFIRM_ACTION,
+  CONFIRM_CATEGORY,
+  dataOf,
+  requestIn,
+  systemId,
+  wallTimeOf,
+} from './payload';
+import { pressIn } from './press';
+import { MIN_LEAD } from './scheduler';
+import type { NotificationCenter } from './types';
 
-export const CONFIRM_CATEGORY = 'task';
-export const CONFIRM_ACTION = 'confirm';
 const CHANNELS = { urgent: 'reminders', calm: 'notes' };
+
+/** iOS can lose a response that does not open the app, unless the native delegate stores it. */
+const confirmOpensApp = (): boolean => Platform.OS === 'ios' && !nativeSurfaces();
 
 let prepared: Promise<unknown> | null = null;
 
@@ -17,7 +30,7 @@ const prepare = (): Promise<unknown> => {
       {
         identifier: CONFIRM_ACTION,
         buttonTitle: t('reminders.button'),
-        options: { opensAppToForeground: true, isAuthenticationRequired: false },
+        options: { opensAppToForeground: confirmOpensApp(), isAuthenticationRequired: false },
       },
     ]),
     // A channel's importance cannot be raised once it exists. These do nothing on iOS.
@@ -57,32 +70,34 @@ const permissionOf = ({
 /** On iOS a daily dose is set by the wall clock with no zone, so that it follows the phone while the app is closed. */
 const triggerFor = ({ at, wallClock, urgent }: ReminderRequest): Notifications.NotificationTriggerInput => {
   const channelId = urgent ? CHANNELS.urgent : CHANNELS.calm;
-  if (Platform.OS !== 'ios' || !wallClock)
-    return { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId };
-  const wall = new Date(wallClock.day * DAY + wallClock.minute * MINUTE);
-  return {
-    type: Notifications.SchedulableTriggerInputTypes.CALENDAR,
-    repeats: false,
-    year: wall.getUTCFullYear(),
-    month: wall.getUTCMonth() + 1,
-    day: wall.getUTCDate(),
-    hour: wall.getUTCHours(),
-    minute: wall.getUTCMinutes(),
-  };
+  return Platform.OS === 'ios' && wallClock
+    ? { type: Notifications.SchedulableTriggerInputTypes.CALENDAR, repeats: false, ...wallTimeOf(wallClock) }
+    : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId };
 };
 
-/** Each notification carries its own request, so that it can be compared with the next plan. */
-const requestIn = ({ content }: Notifications.NotificationRequest): ReminderRequest[] =>
-  typeof content.data?.request === 'string' ? [JSON.parse(content.data.request) as ReminderRequest] : [];
+const ours = ({ content }: Notifications.NotificationRequest): ReminderRequest | [] =>
+  requestIn(content.data) ?? [];
 
-const pressIn = ({
-  actionIdentifier,
-  notification,
-}: Notifications.NotificationResponse): NotificationPress | null => {
-  const [request] = requestIn(notification.request);
-  return actionIdentifier === CONFIRM_ACTION && request?.confirm
-    ? { ...request.confirm, id: `${request.id}@${request.at}` }
-    : null;
+const pending = async (): Promise<ReminderRequest[]> =>
+  (await Notifications.getAllScheduledNotificationsAsync()).flatMap(ours);
+
+const add = async (request: ReminderRequest): Promise<void> => {
+  await prepare();
+  await Notifications.scheduleNotificationAsync({
+    identifier: systemId(request.id),
+    content: {
+      title: request.title,
+      body: request.body,
+      sound: 'default',
+      data: dataOf(request),
+      priority: request.urgent
+        ? Notifications.AndroidNotificationPriority.MAX
+        : Notifications.AndroidNotificationPriority.DEFAULT,
+      interruptionLevel: request.urgent ? 'timeSensitive' : 'active',
+      ...(request.confirm && { categoryIdentifier: CONFIRM_CATEGORY }),
+    },
+    trigger: triggerFor(request),
+  });
 };
 
 export const notificationCenter: NotificationCenter = {
@@ -93,33 +108,39 @@ export const notificationCenter: NotificationCenter = {
     await prepare();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
-  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).flatMap(requestIn),
-  add: async (request) => {
+  pending,
+  add,
+  remove: (id) => Notifications.cancelScheduledNotificationAsync(systemId(id)),
+  shown: async () =>
+    (await Notifications.getPresentedNotificationsAsync()).flatMap(({ request }) => ours(request)),
+  dismiss: (id) => Notifications.dismissNotificationAsync(systemId(id)),
+  rearm: async () => {
+    // Also for iOS, where the Confirm button may differ from that of the build installed before.
+    await prepare();
+    if (Platform.OS !== 'android') return;
+    for (const request of await pending()) if (request.at >= readClock().now + MIN_LEAD) await add(request);
+  },
+  askToCheck: async () => {
     await prepare();
     await Notifications.scheduleNotificationAsync({
-      identifier: request.id,
-      content: {
-        title: request.title,
-        body: request.body,
-        sound: 'default',
-        data: { request: JSON.stringify(request) },
-        priority: request.urgent
-          ? Notifications.AndroidNotificationPriority.MAX
-          : Notifications.AndroidNotificationPriority.DEFAULT,
-        interruptionLevel: request.urgent ? 'timeSensitive' : 'active',
-        ...(request.confirm && { categoryIdentifier: CONFIRM_CATEGORY }),
-      },
-      trigger: triggerFor(request),
+      identifier: CHECK_ID,
+      content: { title: t('reminders.check.title'), body: t('reminders.check.body'), sound: 'default' },
+      trigger: Platform.OS === 'android' ? { channelId: CHANNELS.urgent } : null,
     });
   },
-  remove: (id) => Notifications.cancelScheduledNotificationAsync(id),
-  shown: async () =>
-    (await Notifications.getPresentedNotificationsAsync()).flatMap(({ request }) => requestIn(request)),
-  dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  clear: async () => {
+    Notifications.clearLastNotificationResponse();
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
   onConfirm: (listener) => {
+    // The delegate has put this press in the inbox, with the time at which it was made.
+    if (Platform.OS === 'ios' && !confirmOpensApp()) return () => undefined;
     const report = (response: Notifications.NotificationResponse | null): void => {
       const press = response && pressIn(response);
-      if (press) listener(press);
+      if (!press) return;
+      Notifications.clearLastNotificationResponse();
+      listener(press);
     };
     report(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(report);

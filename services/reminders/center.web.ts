@@ -1,13 +1,34 @@
 import type { NotificationPermission, ReminderRequest } from '@/types/reminder';
+import { systemId } from './payload';
 import type { NotificationCenter } from './types';
 
 const pending = new Map<string, ReminderRequest>();
 const shown = new Map<string, { request: ReminderRequest; notification: Notification }>();
 let timer: ReturnType<typeof setInterval> | null = null;
 
+/** Chrome on Android grants the permission, and then throws for any notification that a page makes itself. */
+let refused = /Android.*Chrome\//.test(navigator.userAgent);
+
+const available = (): boolean => 'Notification' in window && !refused;
+
 const permission = async (): Promise<NotificationPermission> => {
-  if (!('Notification' in window)) return 'unavailable';
+  if (!available()) return 'unavailable';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+};
+
+const show = (request: ReminderRequest): void => {
+  try {
+    const notification = new Notification(request.title, {
+      body: request.body,
+      tag: systemId(request.id),
+      requireInteraction: request.urgent,
+    });
+    notification.onclick = () => window.focus();
+    shown.set(request.id, { request, notification });
+  } catch {
+    // From the next plan on, Today says that this browser cannot remind.
+    refused = true;
+  }
 };
 
 /** Compares with the clock each second, because a long timeout stands still while the computer sleeps. */
@@ -15,13 +36,7 @@ const fireDue = (): void => {
   for (const request of pending.values()) {
     if (request.at > Date.now()) continue;
     pending.delete(request.id);
-    const notification = new Notification(request.title, {
-      body: request.body,
-      tag: request.id,
-      requireInteraction: request.urgent,
-    });
-    notification.onclick = () => window.focus();
-    shown.set(request.id, { request, notification });
+    show(request);
   }
 };
 
@@ -30,7 +45,7 @@ export const notificationCenter: NotificationCenter = {
   firesWhileClosed: false,
   permission,
   askPermission: async () => {
-    if ('Notification' in window) await Notification.requestPermission();
+    if (available()) await Notification.requestPermission();
     return permission();
   },
   pending: async () => [...pending.values()],
@@ -46,5 +61,13 @@ export const notificationCenter: NotificationCenter = {
     shown.get(id)?.notification.close();
     shown.delete(id);
   },
+  clear: async () => {
+    shown.forEach(({ notification }) => notification.close());
+    shown.clear();
+    pending.clear();
+  },
+  // A page has no alarms to lose, and nothing outside it to press.
+  rearm: async () => undefined,
+  askToCheck: async () => undefined,
   onConfirm: () => () => undefined,
 };

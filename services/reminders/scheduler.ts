@@ -6,7 +6,7 @@ import { readClock } from '../clock';
 import type { NotificationCenter, ReminderScheduler } from './types';
 
 /** iOS rejects a trigger that has passed by the time it arrives, and Android drops it. */
-const MIN_LEAD = 5 * SECOND;
+export const MIN_LEAD = 5 * SECOND;
 
 /** One request for the first call and one for each repeat. */
 export const requestsFor = (

@@ -1,8 +1,8 @@
-import type { ConfirmTarget, NotificationPermission, ReminderRequest } from '@/types/reminder';
+import type { NotificationPermission, ReminderRequest } from '@/types/reminder';
 import type { Instant } from '@/types/time';
 
 /** A press of a notification's Confirm button. `id` is the same each time that press is reported. */
-export type NotificationPress = ConfirmTarget & { id: string };
+export type NotificationPress = { id: string; taskKey: string; requestId: string };
 
 /** The system's notifications: expo-notifications on a phone, timers in a browser. */
 export type NotificationCenter = {
@@ -16,6 +16,12 @@ export type NotificationCenter = {
   /** Those that have fired and are still on show. */
   shown: () => Promise<ReminderRequest[]>;
   dismiss: (id: string) => Promise<void>;
+  /** Android deletes alarms on a force stop or a revoked permission, and still lists them as pending. */
+  rearm: () => Promise<void>;
+  /** Tells the user at once that a press outside the app needs a look. */
+  askToCheck: () => Promise<void>;
+  /** Removes every notification, pending or on show. */
+  clear: () => Promise<void>;
   /** Also reports a press that launched the app. Returns how to stop listening. */
   onConfirm: (listener: (press: NotificationPress) => void) => () => void;
 };

@@ -48,6 +48,12 @@ export const notificationCenter = {
   dismiss: async (id) => {
     notifications.onShow.delete(id);
   },
+  rearm: async () => undefined,
+  askToCheck: async () => undefined,
+  clear: async () => {
+    notifications.waiting.clear();
+    notifications.onShow.clear();
+  },
   onConfirm: (listener) => {
     notifications.listeners.add(listener);
     return () => notifications.listeners.delete(listener);

@@ -1,0 +1,1 @@
+export { absentSurfaces as surfaces } from './absent';
