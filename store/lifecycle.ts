@@ -29,7 +29,7 @@ const tick = (): void => {
   const sameZone = present.zone === evaluated.zone;
   if (sameMinute && sameZone && present.now < nextDeadline(evaluated.situation, shownAt)) return;
   // The records in memory would show a dose that was confirmed outside the app as overdue.
-  if (pressesAreWaiting()) return;
+  if (pressesAreWaiting()) return void wake();
 
   // The records in memory answer at once, so the screen moves on even if the database cannot be read.
   showEvaluated(evaluated.records, evaluate(evaluated.records, present), present, false);
