@@ -1,9 +1,9 @@
 import { t } from '@/services/i18n';
 import type { Encounter, Participant } from '@/types/diary';
 
-/** Keeps a right-to-left name from reordering the text around it. Other names are left as they are. */
+/** Keeps a right-to-left name from reordering or right-aligning its line. Other names are left as they are. */
 export const isolated = (name: string): string =>
-  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(name) ? `\u2068${name}\u2069` : name;
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(name) ? `\u200e\u2068${name}\u2069` : name;
 
 /** The names, then the unknown partners as a count. Nobody at all is one unknown partner. */
 export const peopleText = (people: Pick<Participant, 'name'>[]): string => {

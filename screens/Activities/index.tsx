@@ -35,7 +35,7 @@ export const ActivitiesScreen = (): ReactElement => {
           selected={filtering || active > 0}
           onPress={() => setFiltering(!filtering)}
         />
-        {active > 0 && (
+        {active > 0 && !filtering && (
           <Chip icon={X} label={t('activities.filter.clear')} onPress={() => setFilters(NO_FILTERS)} />
         )}
       </Wrap>

@@ -113,7 +113,7 @@ test.each([
   [[], 'Unknown partner'],
   [[STRANGER, STRANGER], '2 unknown partners'],
   [[STRANGER, { name: `🌈 "Al" {{count}}` }], `🌈 "Al" {{count}}, unknown partner`],
-  [[{ name: 'علي' }, { name: 'נועה' }], '\u2068علي\u2069, \u2068נועה\u2069'],
+  [[{ name: 'علي' }, { name: 'נועה' }], '\u200e\u2068علي\u2069, \u200e\u2068נועה\u2069'],
 ])('titles %j', (participants, title) => {
   expect(encounterTitle({ solo: false, participants })).toBe(title);
 });

@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useFormat';
 import { usePartnerSearch } from '@/hooks/usePartnerSearch';
 import { startOfMonth } from '@/rules/time';
 import { t } from '@/services/i18n';
-import type { Filters } from '../filters';
+import { countActive, type Filters, NO_FILTERS } from '../filters';
 
 type FieldProps<Value> = { value: Value; onChange: (value: Value) => void };
 
@@ -89,5 +89,11 @@ export const FilterPanel = ({ value, onChange, onDone }: Props): ReactElement =>
     <DaysFilter value={value.days} onChange={(days) => onChange({ ...value, days })} />
     <KinkFilter value={value.kink} onChange={(kink) => onChange({ ...value, kink })} />
     <Button label={t('common.done')} onPress={onDone} />
+    <Button
+      kind="plain"
+      label={t('activities.filter.clear')}
+      disabled={countActive(value) === 0}
+      onPress={() => onChange(NO_FILTERS)}
+    />
   </Card>
 );

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { peopleText } from '@/components/activities/titles';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { RECORD_ICONS } from '@/components/icons';
 import { doxyTitle, followUpText } from '@/components/warnings/outcomeLines';
 import { warningWording } from '@/components/warnings/wording';
@@ -16,12 +18,17 @@ import { spanText } from '@/services/i18n/format';
 import { useEvaluated } from '@/store/app';
 import { restoreWarnings } from '@/store/dismissals';
 import { attempt } from '@/store/feedback';
+import { SPACE } from '@/theme/tokens';
 import type { Encounter } from '@/types/diary';
 import type { Dismissal, Warning } from '@/types/situation';
 import type { Instant } from '@/types/time';
 
+/** Untinted, because green would read as "protected". */
 const NoWarningNote = ({ reason }: { reason: NoWarning | Exemption | 'inactive' }): ReactElement => (
-  <Banner title={t(`warnings.none.${reason}.title`)} body={t(`warnings.none.${reason}.body`)} />
+  <Card style={styles.note}>
+    <AppText variant="strong">{t(`warnings.none.${reason}.title`)}</AppText>
+    <AppText variant="small">{t(`warnings.none.${reason}.body`)}</AppText>
+  </Card>
 );
 
 /** W8: the way back for a warning that was dismissed on Today. */
@@ -113,3 +120,5 @@ export const Reasons = ({ encounter }: Props): ReactElement => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ note: { gap: SPACE.xs } });
