@@ -10,6 +10,7 @@ import { Page } from '@/components/Page';
 import { Gone } from '@/components/partners/Gone';
 import { placeUseText } from '@/components/places/placeUseText';
 import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
 import { readPlaceUse } from '@/db/places';
 import { useDeleteAndLeave } from '@/hooks/useDeleteAndLeave';
 import { useQuery } from '@/hooks/useQuery';
@@ -21,9 +22,12 @@ import type { PlaceUse } from '@/types/places';
 import { RenamePlace } from './components/RenamePlace';
 
 const PlaceFacts = ({ place }: { place: PlaceUse }): ReactElement => (
-  <Card rows>
-    <Row icon={MapPin} title={place.label} detail={`${coordinatesText(place)}\n${placeUseText(place)}`} />
-  </Card>
+  <>
+    <Card rows>
+      <Row icon={MapPin} title={place.label} detail={`${coordinatesText(place)}\n${placeUseText(place)}`} />
+    </Card>
+    <Section title={t('places.detail.history')} />
+  </>
 );
 
 export const PlaceDetailScreen = ({ route }: ScreenProps<'PlaceDetail'>): ReactElement => {

@@ -30,9 +30,11 @@ export const PartnerFacts = ({ partner }: { partner: PartnerRecord }): ReactElem
           <AppText variant="title" centered>
             {name}
           </AppText>
-          <AppText variant="small" color="muted" centered>
-            {history}
-          </AppText>
+          {partner.activityCount > 0 && (
+            <AppText variant="small" color="muted" centered>
+              {history}
+            </AppText>
+          )}
         </View>
         <Wrap style={styles.badges}>
           {trusted ? <TrustedBadge /> : <Badge label={t('partners.trust.untrusted')} />}

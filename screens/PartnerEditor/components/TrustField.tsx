@@ -23,11 +23,13 @@ const TrustPreview = ({ partnerId, trusted }: { partnerId: string; trusted: bool
     [records, partnerId, trusted, present],
   );
   const lines = trustWording(change, useFormat());
+  // Clearing is amber too: trust hides a warning, and does nothing about the risk.
+  const matters = change.cleared.length + change.raised.length > 0 || change.pillsOwed !== null;
   const title = t('partners.trust.previewTitle');
   useAnnouncement(`${title}: ${lines.join('. ')}`);
   return (
     <View role="status" aria-label={title}>
-      <Banner title={title} tone={change.raised.length > 0 ? 'caution' : 'accent'}>
+      <Banner title={title} tone={matters ? 'caution' : 'accent'}>
         {lines.map((line) => (
           <AppText key={line} variant="small">
             {line}
@@ -46,27 +48,26 @@ type Props = {
   onChange: (trusted: boolean) => void;
 };
 
+/** What the switch would do stands right under it, where a small screen shows it too. */
 export const TrustField = ({ saved, hivStatus, value, onChange }: Props): ReactElement => (
-  <>
-    <Card rows>
-      <ToggleRow icon={TRUST_ICON} title={t('partners.trust.label')} value={value} onChange={onChange} />
-      <View style={styles.explanation}>
-        <AppText variant="small" color="muted">
-          {t('partners.trust.explanation')}
-        </AppText>
-        <AppText variant="label">{t('partners.trust.notProtection')}</AppText>
-      </View>
-    </Card>
-    {saved && saved.trusted !== value && <TrustPreview partnerId={saved.id} trusted={value} />}
-    {value && hivStatus === 'positive' && (
-      <Banner
-        announced
-        tone="caution"
-        title={t('partners.trust.positiveTitle')}
-        body={t('partners.trust.positiveBody')}
-      />
-    )}
-  </>
+  <Card rows>
+    <ToggleRow icon={TRUST_ICON} title={t('partners.trust.label')} value={value} onChange={onChange} />
+    <View style={styles.explanation}>
+      {saved && saved.trusted !== value && <TrustPreview partnerId={saved.id} trusted={value} />}
+      {value && hivStatus === 'positive' && (
+        <Banner
+          announced
+          tone="caution"
+          title={t('partners.trust.positiveTitle')}
+          body={t('partners.trust.positiveBody')}
+        />
+      )}
+      <AppText variant="label">{t('partners.trust.notProtection')}</AppText>
+      <AppText variant="small" color="muted">
+        {t('partners.trust.explanation')}
+      </AppText>
+    </View>
+  </Card>
 );
 
 const styles = StyleSheet.create({
