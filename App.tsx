@@ -1,28 +1,58 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardRoot } from '@/components/keyboard';
-import { Loaded } from '@/components/Loaded';
 import { Overlays } from '@/components/Overlays';
+import { ErrorBoundary } from '@/components/privacy/ErrorBoundary';
+import { LockGate } from '@/components/privacy/LockGate';
+import { Recovery } from '@/components/privacy/Recovery';
 import { Navigation } from '@/navigation';
+import { readDatabase } from '@/services/database';
+import { problemOf } from '@/services/database/problem';
+import { t } from '@/services/i18n';
 import { useApp } from '@/store/app';
-import { keepCurrent, wake } from '@/store/lifecycle';
+import { watchCrashConsent } from '@/store/crashReports';
+import { launch, useErasure } from '@/store/erase';
+import { keepCurrent } from '@/store/lifecycle';
+import { keepLocked } from '@/store/lock';
 import { Themed, themedStyles, useTheme } from '@/theme';
 import { MAX_WIDTH } from '@/theme/tokens';
+
+// Opening is the slowest part of a launch, so it starts before React does. `launch` meets any failure again.
+readDatabase(async () => undefined).catch(() => undefined);
+
+const Content = (): ReactElement => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const erasing = useErasure(({ running }) => running);
+  const ready = useApp(({ evaluated }) => evaluated !== null);
+  const failure = useApp(({ startFailure }) => startFailure);
+  if (ready) return <Navigation />;
+  if (failure !== null && !erasing) return <Recovery problem={problemOf(failure)} />;
+  return (
+    <ActivityIndicator
+      aria-label={t(erasing ? 'privacy.erase.running' : 'common.loading')}
+      color={colors.accent}
+      style={styles.waiting}
+    />
+  );
+};
 
 const Frame = (): ReactElement => {
   const styles = useStyles();
   const { scheme } = useTheme();
-  const ready = useApp(({ evaluated }) => evaluated !== null);
-  const failed = useApp(({ startFailure }) => startFailure !== null);
   return (
     <View style={styles.page}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={styles.column}>
-        <Overlays>
-          <Loaded query={{ data: ready || undefined, failed, retry: wake }}>{() => <Navigation />}</Loaded>
-        </Overlays>
+        <LockGate>
+          <ErrorBoundary>
+            <Overlays>
+              <Content />
+            </Overlays>
+          </ErrorBoundary>
+        </LockGate>
       </View>
     </View>
   );
@@ -30,8 +60,9 @@ const Frame = (): ReactElement => {
 
 export const App = (): ReactElement => {
   useEffect(() => {
-    void wake();
-    return keepCurrent();
+    void launch();
+    const stops = [keepLocked(), keepCurrent(), watchCrashConsent()];
+    return () => stops.forEach((stop) => stop());
   }, []);
   return (
     <SafeAreaProvider>
@@ -47,4 +78,5 @@ export const App = (): ReactElement => {
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, overflow: 'hidden' },
+  waiting: { flex: 1 },
 }));

@@ -1,4 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import Bug from 'lucide-react-native/icons/bug';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { ToggleRow } from '@/components/fields/ToggleRow';
 import { Page } from '@/components/Page';
+import { askToErase } from '@/components/privacy/askToErase';
+import { LockSetting } from '@/components/privacy/LockSetting';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { crashReportsSetUp } from '@/services/crash';
+import { t } from '@/services/i18n';
+import { setPreferences, usePreferences } from '@/store/preferences';
+import { Protections } from './components/Protections';
 
-export const PrivacyScreen = (): ReactElement => <Page title="Privacy">{null}</Page>;
+export const PrivacyScreen = (): ReactElement => {
+  const navigation = useNavigation();
+  const reportsAllowed = usePreferences(({ crashReportsAllowed }) => crashReportsAllowed);
+  const canReport = crashReportsSetUp();
+  return (
+    <Page title={t('privacy.title')}>
+      <Card rows>
+        <LockSetting />
+        <ToggleRow
+          icon={Bug}
+          title={t('privacy.crash.setting')}
+          detail={t(canReport ? 'privacy.crash.detail' : 'privacy.crash.notSetUp')}
+          value={reportsAllowed}
+          disabled={!canReport && !reportsAllowed}
+          onChange={(crashReportsAllowed) => setPreferences({ crashReportsAllowed })}
+        />
+      </Card>
+      <Section title={t('privacy.protection.title')}>
+        <Protections />
+      </Section>
+      <Section title={t('privacy.data.title')}>
+        <Card rows>
+          <Row
+            icon={Share}
+            title={t('privacy.data.export')}
+            detail={t('privacy.data.exportDetail')}
+            onPress={() => navigation.navigate('Export')}
+          />
+          <Row
+            icon={Trash}
+            tone="danger"
+            title={t('privacy.erase.action')}
+            detail={t('privacy.erase.detail')}
+            trailing={null}
+            onPress={askToErase}
+          />
+        </Card>
+      </Section>
+    </Page>
+  );
+};

@@ -1,4 +1,4 @@
-// Real SQLite (sql.js) behind the part of the expo-sqlite API that the app uses.
+// Real SQLite (sql.js) behind the part of the expo-sqlite API that the app uses. It checks keys and encrypts nothing.
 const initSqlJs = require('sql.js');
 
 const engine = initSqlJs();
@@ -8,10 +8,16 @@ export const sqlite = {
   files: new Map(),
   /** Called before each statement. Throw from it to inject a fault. */
   beforeStatement: null,
+  /** What the keystore holds. */
+  key: null,
+  /** The key that each file was made with. As in SQLCipher, no other key reads it. */
+  fileKeys: new WeakMap(),
+  /** False plays a build without SQLCipher. */
+  hasCipher: true,
   reset() {
     this.files.forEach((file) => file.close());
     this.files.clear();
-    this.beforeStatement = null;
+    Object.assign(this, { beforeStatement: null, key: null, hasCipher: true });
   },
 };
 
@@ -20,12 +26,22 @@ export const openDatabaseAsync = async (name) => {
   if (!sqlite.files.has(name)) sqlite.files.set(name, new SQL.Database());
   const file = sqlite.files.get(name);
 
-  const execAsync = async (sql) => {
+  let key = null;
+
+  const admit = (sql) => {
     sqlite.beforeStatement?.(sql);
+    key = /^PRAGMA key = "x'([0-9a-f]{64})'"$/.exec(sql)?.[1] ?? key;
+    if (/^PRAGMA (key|cipher_version)/.test(sql)) return;
+    if (!sqlite.fileKeys.has(file)) sqlite.fileKeys.set(file, key);
+    if (sqlite.fileKeys.get(file) !== key) throw new Error('file is not a database');
+  };
+  const execAsync = async (sql) => {
+    admit(sql);
     file.exec(sql);
   };
   const getAllAsync = async (sql, params = []) => {
-    sqlite.beforeStatement?.(sql);
+    admit(sql);
+    if (sql === 'PRAGMA cipher_version' && sqlite.hasCipher) return [{ cipher_version: '4' }];
     const statement = file.prepare(sql);
     try {
       statement.bind(params);
@@ -58,7 +74,17 @@ export const openDatabaseAsync = async (name) => {
   };
 };
 
-export const deleteDatabaseAsync = async (name) => {
-  sqlite.files.get(name)?.close();
-  sqlite.files.delete(name);
+/** Stands in for services/database/vault. */
+export const vault = {
+  // A file that a test puts in place, such as a fixture, takes the key that first opens it.
+  fileExists: (name) => sqlite.fileKeys.has(sqlite.files.get(name)),
+  deleteFile: (name) => {
+    sqlite.files.get(name).close();
+    sqlite.files.delete(name);
+  },
+  readKey: async () => sqlite.key,
+  createKey: async () => (sqlite.key = require('node:crypto').randomBytes(32).toString('hex')),
+  deleteKey: async () => {
+    sqlite.key = null;
+  },
 };
