@@ -23,7 +23,9 @@ const UNUSED_PERMISSIONS = [
 ];
 
 const DOMAINS = ['root', 'file', 'database', 'sharedpref'].flatMap((name) => [name, `device_${name}`]);
-const EXCLUDE_ALL = [...DOMAINS, 'external'].map((domain) => `<exclude domain="${domain}" path="." />`).join('\n');
+const EXCLUDE_ALL = [...DOMAINS, 'external']
+  .map((domain) => `<exclude domain="${domain}" path="." />`)
+  .join('\n');
 
 const EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>

@@ -28,7 +28,12 @@ export class ErrorBoundary extends Component<Props, State> {
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Notice icon={TriangleAlert} tone="caution" title={t('privacy.crash.title')} body={t('privacy.crash.body')}>
+      <Notice
+        icon={TriangleAlert}
+        tone="caution"
+        title={t('privacy.crash.title')}
+        body={t('privacy.crash.body')}
+      >
         <Button label={t('privacy.crash.back')} onPress={() => this.setState({ crashed: false })} />
       </Notice>
     );

@@ -76,8 +76,7 @@ export const openDatabaseAsync = async (name) => {
 
 /** Stands in for services/database/vault. */
 export const vault = {
-  // A file that a test puts in place, such as a fixture, takes the key that first opens it.
-  fileExists: (name) => sqlite.fileKeys.has(sqlite.files.get(name)),
+  fileExists: (name) => sqlite.files.has(name),
   deleteFile: (name) => {
     sqlite.files.get(name).close();
     sqlite.files.delete(name);

@@ -18,7 +18,11 @@ type Topic = 'local' | 'encrypted' | 'backups' | 'outside' | 'notEncrypted' | 's
 type Props = { topic: Topic; icon: Icon; tone?: Tone };
 
 const Fact = ({ topic, ...look }: Props): ReactElement => (
-  <Row {...look} title={t(`privacy.protection.${topic}.title`)} detail={t(`privacy.protection.${topic}.detail`)} />
+  <Row
+    {...look}
+    title={t(`privacy.protection.${topic}.title`)}
+    detail={t(`privacy.protection.${topic}.detail`)}
+  />
 );
 
 const BrowserFacts = (): ReactElement => {
@@ -29,7 +33,11 @@ const BrowserFacts = (): ReactElement => {
   return (
     <>
       <Fact topic="notEncrypted" icon={ShieldOff} tone="caution" />
-      <Fact topic={kept ? 'storageKept' : 'storageAtRisk'} icon={HardDrive} tone={kept ? 'accent' : 'caution'} />
+      <Fact
+        topic={kept ? 'storageKept' : 'storageAtRisk'}
+        icon={HardDrive}
+        tone={kept ? 'accent' : 'caution'}
+      />
     </>
   );
 };
