@@ -13,6 +13,6 @@ export const installWithRecords = async (edit = () => {}) => {
   await freshInstall();
   const rows = generateHistory(HISTORIES.month, 'prep', readClock(), 1);
   edit(rows);
-  await commit((db) => replaceAllRows(db, rows));
+  await commit((db) => replaceAllRows(db, rows, () => {}));
   await outputsSettled();
 };

@@ -37,7 +37,7 @@ const failEachStatement = async (action, check) => {
 test.each([
   ['confirming a dose', () => confirmDose({ medication: 'prep', source: 'app' })],
   ['a refill', () => addRefill('prep', 30)],
-  ['changing a dose time', () => saveMedication('prep', { doseTimes: [600] })],
+  ['changing a dose time', () => saveMedication('prep', { times: [600] })],
   [
     'saving an activity',
     ({ partners: [{ id, trusted, hivStatus }] }) =>
