@@ -6,7 +6,7 @@ import { outputsSettled } from '@/store/outputs';
 import { readClock } from '../support/clock';
 import { freshInstall } from '../support/device';
 
-export const allRows = () => readDatabase(readAllRows);
+export const allRows = () => readDatabase((db) => readAllRows(db, () => {}));
 
 /** A new install with a month of records. `edit` may change them first. */
 export const installWithRecords = async (edit = () => {}) => {
