@@ -43,6 +43,7 @@ let prompting = false;
 /** Set by each locking and spent on one prompt, so a cancelled prompt never comes back by itself. */
 let promptDue = false;
 let excursionFrom: Instant | null = null;
+let lockings = 0;
 
 const lockEnabled = (): boolean => usePreferences.getState().lockEnabled;
 
@@ -57,6 +58,7 @@ const storePreference = async (enabled: boolean): Promise<boolean> => {
 };
 
 const lock = (): void => {
+  lockings += 1;
   promptDue = authenticator.promptsUnasked;
   useLock.setState({ locked: true, refused: false });
 };
@@ -78,9 +80,11 @@ const challenge = async (
 ): Promise<'passed' | 'refused' | 'impossible' | 'busy'> => {
   if (prompting) return 'busy';
   prompting = true;
+  const lockingsBefore = lockings;
   try {
     if ((await readLockMethod()) === 'none') return 'impossible';
-    if (!(await duringExcursion(check))) return 'refused';
+    // A pass that arrives after the user has left again must not open the app for whoever comes next.
+    if (!(await duringExcursion(check)) || lockings !== lockingsBefore) return 'refused';
     // Time spent on the passcode screen is not time away.
     if (excursionFrom !== null) excursionFrom = readClock().now;
     return 'passed';
@@ -183,6 +187,8 @@ export const keepLocked = (): (() => void) => {
   return () => {
     appState.remove();
     stopPreferences();
+    // Android may destroy the activity under a prompt, which then never answers.
+    prompting = false;
     promptDue = false;
     excursionFrom = null;
     useLock.setState(useLock.getInitialState());

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 const ERROR_TYPES = ['TypeError', 'RangeError', 'ReferenceError', 'SyntaxError', 'URIError'];
 /** The names that the bundler gives. A line of an error's message can parse as a frame, so no other name is trusted. */
-const BUNDLE = /(?:^|\/)(index\.android\.bundle|main\.jsbundle|[\w-]+-[0-9a-f]{32}\.js)$/;
+const BUNDLE = /(?:^|[\s/])(index\.android\.bundle|main\.jsbundle|[\w-]+-[0-9a-f]{32}\.js)$/;
 
 const position = ({ filename = '', lineno, colno }: StackFrame): StackFrame[] => {
   const bundle = BUNDLE.exec(filename)?.[1];

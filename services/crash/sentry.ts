@@ -3,8 +3,8 @@ import Constants from 'expo-constants';
 import { allowedEvent } from './event';
 import type { CrashReporter } from './types';
 
-/** Only what notices an uncaught error, on a phone and in a browser, and what finds the bundle in its stack. */
-const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'RewriteFrames', 'Dedupe'];
+/** Only what notices an uncaught error, on a phone and in a browser. */
+const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'Dedupe'];
 
 /** `allowed` is asked for each event, because the handlers cannot be removed once the user withdraws. */
 export const startSentry = (dsn: string, allowed: () => boolean): CrashReporter => {

@@ -74,6 +74,18 @@ test('a cold start mounts no screen before authentication, even while the settin
   await settle(() => read({ state: { lockEnabled: true } }));
   expect(screen.getByText('Tend is locked')).toBeVisible();
   expect(screen.queryByText('Private diary', { includeHiddenElements: true })).toBeNull();
+  await answerPrompt(true);
+  expect(diary()).toBeVisible();
+});
+
+test('a pass that arrives after the user has left opens nothing', async () => {
+  await launchLocked();
+  await moveApp('inactive', 'background');
+  await answerPrompt(true);
+  await moveApp('active');
+  expect(diary()).toBeNull();
+  await answerPrompt(true);
+  expect(diary()).toBeVisible();
 });
 
 test.each(['{"state":{"lockEn', '{"state":{}}', '[]'])('unreadable settings (%s) lock the app', async (stored) => {
