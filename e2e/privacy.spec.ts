@@ -1,4 +1,13 @@
-import { button, expect, expectAccessible, field, test, text, toBackground, toForeground } from './support/app';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  test,
+  text,
+  toBackground,
+  toForeground,
+} from './support/app';
 import { onboard } from './support/onboarding';
 import { addPartner } from './support/partners';
 import {
@@ -127,7 +136,10 @@ test('without an authenticator the lock says so, and a hidden tab is still cover
   await expect(page.getByRole('heading', { name: 'Tend', exact: true })).toBeVisible();
 });
 
-test('a second tab says so and takes over later, and a reload is never taken for one', async ({ page, context }) => {
+test('a second tab says so and takes over later, and a reload is never taken for one', async ({
+  page,
+  context,
+}) => {
   await onboard(page, ON_PREP);
   const second = await context.newPage();
   await second.goto('/');

@@ -37,7 +37,10 @@ const checkAndroid = async () => {
     manifest.manifest['uses-permission']
       .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-  assert.deepEqual(named(false).filter((name) => UNWANTED.test(name)), []);
+  assert.deepEqual(
+    named(false).filter((name) => UNWANTED.test(name)),
+    [],
+  );
   assert.ok(named(false).includes('USE_BIOMETRIC'), 'The lock has no permission');
   for (const name of REMOVED) assert.ok(named(true).includes(name), `${name} is not blocked`);
   assert.ok(!named(true).includes('DETECT_SCREEN_CAPTURE'), 'expo-screen-capture cannot start on Android 14');
@@ -51,7 +54,9 @@ const checkIos = () => {
   assert.doesNotMatch(info, /NSCameraUsage|NSMicrophoneUsage|NSLocationAlways|UIFileSharingEnabled/);
 
   const linker = join(ROOT, 'node_modules/expo/bin/autolinking');
-  const linked = execFileSync(process.execPath, [linker, 'resolve', '--platform', 'apple', '--json'], { cwd: ROOT });
+  const linked = execFileSync(process.execPath, [linker, 'resolve', '--platform', 'apple', '--json'], {
+    cwd: ROOT,
+  });
   const subscribers = JSON.parse(linked).modules.flatMap((module) => module.appDelegateSubscribers ?? []);
   assert.ok(subscribers.includes('BackupExclusionSubscriber'), 'The backup exclusion is not linked');
 };

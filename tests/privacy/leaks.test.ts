@@ -20,7 +20,13 @@ const mark = (rows) => {
       if (table === 'testResults' && index === 0) Object.assign(row, { custom: true, test: 'Marker test' });
     }
   const at = clock.now + 2 * 86_400_000;
-  rows.appointments.push({ ...rows.appointments[0], id: 'next', at, status: 'planned', reminderMinutesBefore: 60 });
+  rows.appointments.push({
+    ...rows.appointments[0],
+    id: 'next',
+    at,
+    status: 'planned',
+    reminderMinutesBefore: 60,
+  });
 };
 
 let logs;
@@ -44,6 +50,8 @@ test.each(DISCREET_THEMES)('no reminder holds typed text with the theme %s', asy
 describe('crash reports', () => {
   const received = [];
   const failures = [];
+  // Sentry starts one as it loads.
+  const intervals = jest.spyOn(global, 'setInterval');
   const server = createServer(async (incoming, response) => {
     let body = '';
     for await (const piece of incoming) body += piece;
@@ -76,7 +84,10 @@ describe('crash reports', () => {
       });
     watchCrashConsent();
   });
-  afterAll(() => server.close());
+  afterAll(() => {
+    server.close();
+    intervals.mock.results.forEach(({ value }) => clearInterval(value));
+  });
 
   test('need consent, carry only the allowlist, and are dropped when the server is gone', async () => {
     reportCrash(crashAt(1, 'Before consent'));
@@ -96,8 +107,12 @@ describe('crash reports', () => {
     reportCrash('Marker');
     await until(() => received.length === 4);
     expect(received.join()).not.toMatch(MARKER);
-    const event = received.map((body) => JSON.parse(body.split('\n').at(-1))).find(({ exception }) => exception.values[0].type === 'TypeError');
-    expect(Object.keys(event).sort().join(' ')).toBe('event_id exception level platform release sdk tags timestamp');
+    const event = received
+      .map((body) => JSON.parse(body.split('\n').at(-1)))
+      .find(({ exception }) => exception.values[0].type === 'TypeError');
+    expect(Object.keys(event).sort().join(' ')).toBe(
+      'event_id exception level platform release sdk tags timestamp',
+    );
     expect(event.exception.values[0].stacktrace.frames).toEqual([
       { filename: 'app:///main.jsbundle', lineno: 2, colno: 7, in_app: true },
     ]);

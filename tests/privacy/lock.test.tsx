@@ -15,7 +15,10 @@ jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('@/components/keyboard', () => require('./app').keyboard);
 jest.mock('@/navigation', () => require('./app').navigation);
 
@@ -88,14 +91,17 @@ test('a pass that arrives after the user has left opens nothing', async () => {
   expect(diary()).toBeVisible();
 });
 
-test.each(['{"state":{"lockEn', '{"state":{}}', '[]'])('unreadable settings (%s) lock the app', async (stored) => {
-  await AsyncStorage.setItem('preferences', stored);
-  await launchApp();
-  expect(screen.getByText('Tend is locked')).toBeVisible();
-  await answerPrompt(true);
-  expect(screen.getByText('Your settings were reset')).toBeVisible();
-  expect(JSON.parse(await AsyncStorage.getItem('preferences')).state.lockEnabled).toBe(true);
-});
+test.each(['{"state":{"lockEn', '{"state":{}}', '[]'])(
+  'unreadable settings (%s) lock the app',
+  async (stored) => {
+    await AsyncStorage.setItem('preferences', stored);
+    await launchApp();
+    expect(screen.getByText('Tend is locked')).toBeVisible();
+    await answerPrompt(true);
+    expect(screen.getByText('Your settings were reset')).toBeVisible();
+    expect(JSON.parse(await AsyncStorage.getItem('preferences')).state.lockEnabled).toBe(true);
+  },
+);
 
 test('a form and a dialog survive the lock, and nothing is announced under it', async () => {
   await launchUnlocked();
@@ -132,17 +138,20 @@ test.each([
   if (locks) await answerPrompt(true);
 });
 
-test.each([true, false])("Android's passcode screen causes no loop, however long (passed: %s)", async (passed) => {
-  Platform.OS = 'android';
-  phone.level = 1;
-  await launchLocked();
-  await moveApp('background');
-  clock.set(clock.now + 2 * EXCURSION_GRACE);
-  await answerPrompt(passed);
-  await moveApp('active');
-  expect(diary() !== null).toBe(passed);
-  expect(phone.prompts).toHaveLength(1);
-});
+test.each([true, false])(
+  "Android's passcode screen causes no loop, however long (passed: %s)",
+  async (passed) => {
+    Platform.OS = 'android';
+    phone.level = 1;
+    await launchLocked();
+    await moveApp('background');
+    clock.set(clock.now + 2 * EXCURSION_GRACE);
+    await answerPrompt(passed);
+    await moveApp('active');
+    expect(diary() !== null).toBe(passed);
+    expect(phone.prompts).toHaveLength(1);
+  },
+);
 
 test('a phone whose passcode was removed admits its user and says why', async () => {
   phone.level = 0;

@@ -16,7 +16,10 @@ import { answerPrompt, launchApp, phone, settle } from './app';
 import { allRows, installWithRecords } from './records';
 
 jest.mock('expo-local-authentication', () => require('./app').localAuthentication);
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('@/components/keyboard', () => require('./app').keyboard);
 jest.mock('@/navigation', () => require('./app').navigation);
 jest.mock('@/services/photos/files', () =>

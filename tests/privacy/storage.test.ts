@@ -11,8 +11,13 @@ import { freshInstall, openAppAt } from '../support/device';
 import { sqlite } from '../support/sqlite';
 import { allRows, installWithRecords } from './records';
 
-jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'here', setItemAsync: jest.fn() }));
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'here',
+  setItemAsync: jest.fn(),
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
 
 const file = () => sqlite.files.get('tend.db');
 
@@ -111,7 +116,13 @@ describe('a migration', () => {
 test('a deleted row does not linger in the file', async () => {
   await freshInstall();
   const info = 'lingering '.repeat(1000);
-  const id = await savePartner({ name: 'Lingering', gender: 'man', hivStatus: 'unknown', trusted: false, info });
+  const id = await savePartner({
+    name: 'Lingering',
+    gender: 'man',
+    hivStatus: 'unknown',
+    trusted: false,
+    info,
+  });
   await deletePartner(id);
   expect(Buffer.from(file().export()).toString('latin1')).not.toMatch(/lingering/i);
 });
