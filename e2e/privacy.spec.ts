@@ -78,7 +78,7 @@ test('an open sheet, a half-filled form and a dialog wait under the lock', async
     await unlock(page);
   };
 
-  await doseCard(page, 'PrEP').getByRole('button').first().click();
+  await button(page, /^More for PrEP/).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await lockAndUnlock();
   await button(page, 'Close').click();
