@@ -55,7 +55,6 @@ export const TrendChart = ({ name, unit, log, points }: Props): ReactElement => 
   const text = useLabelStyle();
   const first = points[0]?.day ?? 0;
   const last = points.at(-1)?.day ?? first;
-  const time = timeAxis(first, last);
   const values = (log ? logAxis : linearAxis)(points.map(({ value }) => value));
   const data = points.map(({ day, value, mark }) => ({ x: day, y: Math.max(value, values.domain[0]), mark }));
   const marks = marksIn(points);
@@ -76,6 +75,7 @@ export const TrendChart = ({ name, unit, log, points }: Props): ReactElement => 
             left: text.fontSize * 3.2,
             right: text.fontSize * 2.4,
           };
+          const time = timeAxis(first, last, width > text.fontSize * 25 ? 4 : 3);
           const frame = {
             standalone: false,
             width,

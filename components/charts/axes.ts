@@ -5,7 +5,6 @@ import type { Day } from '@/types/time';
 
 export type Axis = { domain: [number, number]; ticks: { at: number; label: string }[] };
 
-const MAX_TIME_TICKS = 4;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240];
 
 const year = (day: Day): string => isoDate(day).slice(0, 4);
@@ -13,7 +12,7 @@ const monthsSince1970 = (day: Day): number =>
   (Number(year(day)) - 1970) * 12 + Number(isoDate(day).slice(5, 7)) - 1;
 
 /** A short span is labelled with its two ends, a longer one with round months or years. */
-export const timeAxis = (first: Day, last: Day): Axis => {
+export const timeAxis = (first: Day, last: Day, maxTicks: 3 | 4): Axis => {
   const margin = Math.max((last - first) * 0.05, first === last ? 1 : 0);
   const domain: Axis['domain'] = [first - margin, last + margin];
   if (last - first < 70) {
@@ -22,7 +21,7 @@ export const timeAxis = (first: Day, last: Day): Axis => {
   const from = monthsSince1970(first - 1) + 1;
   const months = Array.from({ length: monthsSince1970(last) - from + 1 }, (_, index) => from + index);
   const every = (step: number): number[] => months.filter((month) => month % step === 0);
-  const step = MONTH_STEPS.find((size) => every(size).length <= MAX_TIME_TICKS) ?? 600;
+  const step = MONTH_STEPS.find((size) => every(size).length <= maxTicks) ?? 600;
   const ticks = every(step)
     .map((month) => startOfMonth(0, month))
     .map((at) => ({ at, label: step < 12 ? `${dayText(at, 'month')} ’${year(at).slice(2)}` : year(at) }));

@@ -92,12 +92,17 @@ describe('chart axes', () => {
 
   test('any span of days has from one to four labels, all on the axis', () => {
     fc.assert(
-      fc.property(fc.nat(400), fc.oneof(fc.nat(800), fc.nat(20_000)), (shift, span) => {
-        const first = dayFromIso('1990-01-01') + shift;
-        const { ticks } = timeAxis(first, first + span);
-        expect([1, 2, 3, 4]).toContain(ticks.length);
-        expect(ticks.filter(({ at }) => at < first || at > first + span)).toEqual([]);
-      }),
+      fc.property(
+        fc.nat(400),
+        fc.oneof(fc.nat(800), fc.nat(20_000)),
+        fc.constantFrom(3, 4),
+        (shift, span, maxTicks) => {
+          const first = dayFromIso('1990-01-01') + shift;
+          const { ticks } = timeAxis(first, first + span, maxTicks);
+          expect([1, 2, 3, 4].slice(0, maxTicks)).toContain(ticks.length);
+          expect(ticks.filter(({ at }) => at < first || at > first + span)).toEqual([]);
+        },
+      ),
       { seed: 4 },
     );
   });
