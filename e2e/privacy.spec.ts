@@ -168,6 +168,10 @@ test('a newer or damaged database is kept until the user agrees to start again',
   await reopenWith(USER_VERSION_BYTE, [1]);
   await expect(doseCard(page, 'PrEP')).toBeVisible();
 
+  const PAGE = 8192;
+  await reopenWith(2 * PAGE, Array(PAGE).fill(7));
+  await expect(text(page, 'Your records cannot be read')).toBeVisible();
+
   await reopenWith(0, Array(100).fill(7));
   await button(page, 'Try again').click();
   await expect(text(page, 'Your records cannot be read')).toBeVisible();

@@ -9,6 +9,7 @@ import { showSnack } from './feedback';
 import { wake } from './lifecycle';
 import { outputsSettled } from './outputs';
 import { DEFAULT_PREFERENCES, usePreferences } from './preferences';
+import { clearSurfaces } from './surfaces';
 
 export const useErasure = create<{ running: boolean }>(() => ({ running: false }));
 
@@ -18,6 +19,7 @@ const STEPS: (() => unknown)[] = [
   async () => deletePhotos(await listPhotos()),
   () => discardPickerCopies([]),
   () => clearSharedFiles(),
+  () => clearSurfaces(),
 ];
 
 /** A step that fails does not spare what the later ones remove. Resolves with whether all succeeded. */

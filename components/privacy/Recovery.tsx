@@ -2,9 +2,10 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { findsDamage } from '@/services/database';
 import type { Problem } from '@/services/database/problem';
 import { t } from '@/services/i18n';
 import { useApp } from '@/store/app';
@@ -35,7 +36,13 @@ const retry = (): void => {
 
 type Props = { problem: Problem };
 
-export const Recovery = ({ problem }: Props): ReactElement => {
+export const Recovery = ({ problem: reported }: Props): ReactElement => {
+  const [damaged, setDamaged] = useState(false);
+  useEffect(() => {
+    if (reported === 'unknown') void findsDamage().then(setDamaged);
+  }, [reported]);
+
+  const problem = reported === 'unknown' && damaged ? 'damaged' : reported;
   const { icon, tone, erasable } = LOOKS[problem];
   const title = t(`privacy.recovery.${problem}.title`);
   useAnnouncement(title);

@@ -1,4 +1,5 @@
 import { button, expect, text } from './app';
+import { openSetting } from './settings';
 
 /** Gives the page a platform authenticator. `owner(false)` puts a stranger in front of it. */
 export const addAuthenticator = async (page) => {
@@ -17,8 +18,7 @@ export const lockSwitch = (page) => page.getByRole('switch', { name: /^App lock/
 
 /** From Today. */
 export const openPrivacy = async (page) => {
-  await button(page, 'Settings').click();
-  await button(page, /^Privacy/).click();
+  await openSetting(page, 'Privacy');
   await expect(lockSwitch(page)).toBeVisible();
 };
 

@@ -40,6 +40,13 @@ export const writeDatabase = <T>(task: (db: Db) => Promise<T>): Promise<T> =>
     return result as T;
   });
 
+/** Reads the whole file, for a failure that came without SQLite's reason, as a query's does in a browser. */
+export const findsDamage = (): Promise<boolean> =>
+  readDatabase((db) => db.getFirstAsync<{ quick_check: string }>('PRAGMA quick_check(1)')).then(
+    (row) => row?.quick_check !== 'ok',
+    () => false,
+  );
+
 /** The next read or write opens it again. */
 export const closeDatabase = (): Promise<void> => enqueue(disconnect);
 

@@ -58,7 +58,8 @@ export const openConnection = async (prepare: (db: Connection) => Promise<void>)
   await (claim ??= claimTab());
   const db = await openDatabaseAsync(DATABASE_NAME).catch(reloadIfHeld);
   try {
-    await db.execAsync(PRAGMAS);
+    // Only `execAsync` passes on SQLite's reason here, so it is the first to read the file.
+    await db.execAsync(`${PRAGMAS}; SELECT count(*) FROM sqlite_master`);
     await prepare(db);
   } catch (error) {
     await db.closeAsync();
