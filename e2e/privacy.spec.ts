@@ -130,8 +130,8 @@ test('without an authenticator the lock says so, and a hidden tab is still cover
   await page.addInitScript(() => delete window.PublicKeyCredential);
   await onboard(page, ON_PREP);
   await openPrivacy(page);
-  await expect(lockSwitch(page)).toBeDisabled();
-  await expect(lockSwitch(page)).toContainText('not available here');
+  await expect(text(page, 'the app lock is not available here')).toBeVisible();
+  await expect(lockSwitch(page)).toBeHidden();
   await toBackground(page);
   await expect(page.getByRole('heading', { name: 'Tend', exact: true })).toBeVisible();
 });

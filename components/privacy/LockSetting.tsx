@@ -6,6 +6,7 @@ import { attempt } from '@/store/feedback';
 import { readLockMethod, setLockEnabled, useLock } from '@/store/lock';
 import { usePreferences } from '@/store/preferences';
 import { ToggleRow } from '../fields/ToggleRow';
+import { Row } from '../Row';
 
 /** A row for a `Card` with `rows`. */
 export const LockSetting = (): ReactElement => {
@@ -18,14 +19,14 @@ export const LockSetting = (): ReactElement => {
   }, [away]);
 
   const explanation = method === 'none' && Platform.OS === 'web' ? 'noPasskey' : (method ?? 'unknown');
+  const row = {
+    icon: LockKeyhole,
+    title: t('privacy.lock.setting'),
+    detail: t(`privacy.lock.method.${explanation}`),
+  };
+  // A disabled switch would dim the explanation.
+  if (method === 'none' && !enabled) return <Row {...row} tone="caution" />;
   return (
-    <ToggleRow
-      icon={LockKeyhole}
-      title={t('privacy.lock.setting')}
-      detail={t(`privacy.lock.method.${explanation}`)}
-      value={enabled}
-      disabled={method === 'none' && !enabled}
-      onChange={(value) => void attempt(() => setLockEnabled(value))}
-    />
+    <ToggleRow {...row} value={enabled} onChange={(value) => void attempt(() => setLockEnabled(value))} />
   );
 };

@@ -19,7 +19,7 @@ export const lockSwitch = (page) => page.getByRole('switch', { name: /^App lock/
 /** From Today. */
 export const openPrivacy = async (page) => {
   await openSetting(page, 'Privacy');
-  await expect(lockSwitch(page)).toBeVisible();
+  await expect(text(page, 'What is protected')).toBeVisible();
 };
 
 /** Starts and ends on Today. */

@@ -18,19 +18,21 @@ import { Protections } from './components/Protections';
 export const PrivacyScreen = (): ReactElement => {
   const navigation = useNavigation();
   const reportsAllowed = usePreferences(({ crashReportsAllowed }) => crashReportsAllowed);
-  const canReport = crashReportsSetUp();
   return (
     <Page title={t('privacy.title')}>
       <Card rows>
         <LockSetting />
-        <ToggleRow
-          icon={Bug}
-          title={t('privacy.crash.setting')}
-          detail={t(canReport ? 'privacy.crash.detail' : 'privacy.crash.notSetUp')}
-          value={reportsAllowed}
-          disabled={!canReport && !reportsAllowed}
-          onChange={(crashReportsAllowed) => setPreferences({ crashReportsAllowed })}
-        />
+        {crashReportsSetUp() ? (
+          <ToggleRow
+            icon={Bug}
+            title={t('privacy.crash.setting')}
+            detail={t('privacy.crash.detail')}
+            value={reportsAllowed}
+            onChange={(crashReportsAllowed) => setPreferences({ crashReportsAllowed })}
+          />
+        ) : (
+          <Row icon={Bug} title={t('privacy.crash.none')} detail={t('privacy.crash.notSetUp')} />
+        )}
       </Card>
       <Section title={t('privacy.protection.title')}>
         <Protections />

@@ -4,6 +4,7 @@ import { askToErase } from '@/components/privacy/askToErase';
 import { closeDatabase, readDatabase, sealDatabase } from '@/services/database';
 import { healthStore } from '@/services/healthStore';
 import { clearSharedFiles } from '@/services/sharing';
+import { surfaces } from '@/services/surfaces';
 import { useApp } from '@/store/app';
 import { eraseEverything } from '@/store/erase';
 import { useFeedback } from '@/store/feedback';
@@ -38,6 +39,7 @@ const quit = async () => {
   useApp.setState(useApp.getInitialState());
 };
 
+const clearSurfaces = jest.spyOn(surfaces, 'clear');
 let rows;
 let key;
 
@@ -54,6 +56,7 @@ const expectNewInstall = async () => {
   expect(sqlite.key).not.toBe(key);
   expect(device.photos.size).toBe(0);
   expect(clearSharedFiles).toHaveBeenCalled();
+  expect(clearSurfaces).toHaveBeenCalled();
   expect(notifications.pending()).toEqual([]);
   expect(usePreferences.getState()).toEqual(DEFAULT_PREFERENCES);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
@@ -70,6 +73,7 @@ beforeEach(async () => {
   Object.assign(phone, { level: 3, prompts: [] });
   useFeedback.setState({ snack: null, dialog: null });
   clearSharedFiles.mockReset();
+  clearSurfaces.mockClear();
   healthStore.removeAll.mockReset();
   healthStore.access.mockResolvedValue('undetermined');
 });
@@ -207,8 +211,9 @@ describe('Delete all', () => {
     ['deleteFile', vault],
     ['deleteKey', vault],
     ['deletePhotos', photoFiles],
+    ['clear', surfaces],
     ['clear', AsyncStorage],
-  ])('says so if %s fails, and is finished at the next launch', async (step, owner) => {
+  ])('says so if %s fails (step %#), and is finished at the next launch', async (step, owner) => {
     const { unmount } = await launchApp();
     const real = owner[step];
     owner[step] = () => {
