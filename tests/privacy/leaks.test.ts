@@ -1,5 +1,7 @@
 import { createServer, request } from 'node:http';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { surfaces } from '@/services/surfaces';
+import { buildSnapshot } from '@/services/surfaces/snapshot';
 import { reportCrash, watchCrashConsent } from '@/store/crashReports';
 import { addRefill } from '@/store/medications';
 import { setPreferences } from '@/store/preferences';
@@ -40,12 +42,17 @@ afterEach(async () => {
   logs.forEach((log) => log.mockRestore());
 });
 
-test.each(DISCREET_THEMES)('no reminder holds typed text with the theme %s', async (discreetTheme) => {
-  setPreferences({ discreetTheme });
-  await openAppAt(clock.now);
-  expect(notifications.pending().length).toBeGreaterThan(10);
-  expect(JSON.stringify(notifications.pending())).not.toMatch(MARKER);
-});
+test.each(DISCREET_THEMES)(
+  'no reminder or snapshot holds typed text with the theme %s',
+  async (discreetTheme) => {
+    const publish = jest.spyOn(surfaces, 'publish');
+    setPreferences({ discreetTheme });
+    await openAppAt(clock.now);
+    expect(JSON.stringify(buildSnapshot(...publish.mock.lastCall))).not.toMatch(MARKER);
+    expect(notifications.pending().length).toBeGreaterThan(10);
+    expect(JSON.stringify(notifications.pending())).not.toMatch(MARKER);
+  },
+);
 
 describe('crash reports', () => {
   const received = [];

@@ -25,12 +25,14 @@ const file = () => sqlite.files.get('tend.db');
 const failEachStatement = async (action, check) => {
   for (let failing = 0; ; failing++) {
     let seen = 0;
-    sqlite.beforeStatement = () => {
+    let committed = false;
+    sqlite.beforeStatement = (sql) => {
       if (seen++ === failing) throw new Error('disk I/O error');
+      committed ||= sql === 'COMMIT';
     };
     const [{ status }] = await Promise.allSettled([action()]);
     sqlite.beforeStatement = null;
-    if (seen <= failing) {
+    if (committed) {
       expect(status).toBe('fulfilled');
       return failing;
     }
