@@ -91,5 +91,5 @@ const useStyles = themedStyles(({ colors }) => ({
   state: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2 },
   label: { flexShrink: 1 },
   dose: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 }));

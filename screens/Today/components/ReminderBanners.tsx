@@ -2,6 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { SurfaceBanners } from '@/components/surfaces/SurfaceBanners';
 import { t } from '@/services/i18n';
 import { useApp } from '@/store/app';
 import { attempt } from '@/store/feedback';
@@ -49,6 +50,7 @@ export const ReminderBanners = (): ReactElement => {
           action={{ label: t('common.retry'), onPress: () => void wake() }}
         />
       )}
+      <SurfaceBanners />
       {permission === 'granted' && !remindersFireWhileClosed() && (
         <AppText variant="caption" color="muted" centered>
           {t('today.reminders.browser')}

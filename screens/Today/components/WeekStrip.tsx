@@ -55,7 +55,9 @@ const StripDay = memo(function StripDay({ day, state, isToday }: Props): ReactEl
         </AppText>
       </View>
       <View style={styles.mark}>
-        {mark && <Glyph icon={mark.icon} color={mark.tone} size={14} strokeWidth={3} />}
+        {mark && (
+          <Glyph icon={mark.icon} color={mark.tone} size={14} strokeWidth={state === 'partial' ? 2 : 3} />
+        )}
         {state === 'pending' && <View style={styles.ring} />}
       </View>
     </View>
