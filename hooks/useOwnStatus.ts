@@ -1,6 +1,6 @@
 import { t } from '@/services/i18n';
 import { ask, attempt, showSnack, tell } from '@/store/feedback';
-import { isShown } from '@/store/medicationQuestions';
+import { isShown, owedSentence } from '@/store/medicationQuestions';
 import { hideMedication } from '@/store/medications';
 import { updateProfile } from '@/store/profile';
 import type { OwnHivStatus } from '@/types/profile';
@@ -9,7 +9,7 @@ import { useMedicationActions } from './useMedicationActions';
 const offerToHidePrep = async (): Promise<void> => {
   const agreed = await ask({
     title: t('status.notTreatment.title'),
-    body: t('status.notTreatment.body'),
+    body: [t('status.notTreatment.body'), owedSentence('prep')].join(' ').trim(),
     choices: [{ label: t('status.notTreatment.hide'), value: true, tone: 'primary' }],
     cancelLabel: t('status.notTreatment.keep'),
   });

@@ -15,7 +15,7 @@ export const isShown = (kind: MedicationKind): boolean =>
   shownRegimen(currentEvaluated().records, kind) !== null;
 
 /** R3: a sentence that names the owed dose, or null. */
-const owedSentence = (kind: MedicationKind): string | null => {
+export const owedSentence = (kind: MedicationKind): string | null => {
   const { situation, zone } = currentEvaluated();
   const owed = owedNow(kind, situation, zone);
   if (!owed) return null;

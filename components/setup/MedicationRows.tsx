@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +14,6 @@ import { MEDICATION_KINDS, type MedicationKind, type Regimen } from '@/types/med
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Glyph } from '../Glyph';
-import { IconButton } from '../IconButton';
 import { RECORD_ICONS } from '../icons';
 import { Row } from '../Row';
 
@@ -52,7 +50,6 @@ const MedicationRow = ({ kind }: { kind: MedicationKind }): ReactElement => {
       <Button
         compact
         kind="secondary"
-        icon={Eye}
         label={t('settings.medications.showShort')}
         spokenLabel={t('settings.medications.show', { name })}
         onPress={() => show(kind)}
@@ -68,15 +65,19 @@ const MedicationRow = ({ kind }: { kind: MedicationKind }): ReactElement => {
           {...row}
           aria-label={`${t('setup.editTitle', { name })}. ${detail}`}
           detail={detail}
+          trailing={<Glyph icon={Pencil} size={18} color="muted" />}
           onPress={() => navigation.navigate('MedicationSetup', { kind })}
         />
       </View>
-      <IconButton
-        icon={EyeOff}
-        color="muted"
-        label={t('setup.hide.confirm', { name })}
-        onPress={() => hide(kind)}
-      />
+      <View>
+        <Button
+          compact
+          kind="secondary"
+          label={t('settings.medications.hideShort')}
+          spokenLabel={t('setup.hide.confirm', { name })}
+          onPress={() => hide(kind)}
+        />
+      </View>
     </View>
   );
 };
@@ -91,6 +92,6 @@ export const MedicationRows = (): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.lg },
   main: { flex: 1, minWidth: 0 },
 });

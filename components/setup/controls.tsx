@@ -30,7 +30,6 @@ export const Count = ({ min, max, ...props }: CountProps): ReactElement => (
     control={useFormContext<SetUpValues>().control}
     check={wholeNumber(min, max)}
     inputMode="numeric"
-    selectTextOnFocus
   />
 );
 
