@@ -123,5 +123,5 @@ test('bad input gets a message beside its field and keeps the rest of the form',
     await expect(doseCard(page, 'ART')).toContainText(part);
   await openTab(page, 'Calendar');
   await button(page, /^Previous month/).click();
-  await expect(button(page, 'Sunday, 28 February: ART taken')).toBeVisible();
+  await expect(button(page, 'Sunday, 28 February: ART counted as taken')).toBeVisible();
 });

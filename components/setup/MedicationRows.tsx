@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,39 +44,25 @@ const MedicationRow = ({ kind }: { kind: MedicationKind }): ReactElement => {
       />
     );
   }
-  if (!regimen.enabled) {
-    const showButton = (
-      <Button
-        compact
-        kind="secondary"
-        label={t('settings.medications.showShort')}
-        spokenLabel={t('settings.medications.show', { name })}
-        onPress={() => show(kind)}
-      />
-    );
-    return <Row {...row} detail={t('setup.summary.hidden')} trailing={<View>{showButton}</View>} />;
-  }
-  const detail = summaryOf(regimen, format);
+  const { enabled } = regimen;
+  const detail = enabled ? summaryOf(regimen, format) : t('setup.summary.hidden');
+  const editable = enabled && {
+    'aria-label': `${t('setup.editTitle', { name })}. ${detail}`,
+    onPress: () => navigation.navigate('MedicationSetup', { kind }),
+  };
   return (
     <View style={styles.line}>
       <View style={styles.main}>
-        <Row
-          {...row}
-          aria-label={`${t('setup.editTitle', { name })}. ${detail}`}
-          detail={detail}
-          trailing={<Glyph icon={Pencil} size={18} color="muted" />}
-          onPress={() => navigation.navigate('MedicationSetup', { kind })}
-        />
+        <Row {...row} {...editable} detail={detail} />
       </View>
-      <View>
-        <Button
-          compact
-          kind="secondary"
-          label={t('settings.medications.hideShort')}
-          spokenLabel={t('setup.hide.confirm', { name })}
-          onPress={() => hide(kind)}
-        />
-      </View>
+      <Button
+        compact
+        kind="secondary"
+        label={t(enabled ? 'settings.medications.hideShort' : 'settings.medications.showShort')}
+        spokenLabel={t(enabled ? 'setup.hide.confirm' : 'settings.medications.show', { name })}
+        onPress={() => (enabled ? hide : show)(kind)}
+        style={styles.button}
+      />
     </View>
   );
 };
@@ -93,5 +78,6 @@ export const MedicationRows = (): ReactElement => (
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.lg },
+  button: { alignSelf: 'center' },
   main: { flex: 1, minWidth: 0 },
 });

@@ -21,6 +21,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { MedicationRows } from '@/components/setup/MedicationRows';
 import { PermissionRow } from '@/components/setup/PermissionRow';
+import { LiveStatusSetting } from '@/components/surfaces/LiveStatusSetting';
 import { TAB_ICONS } from '@/components/tabIcons';
 import { t } from '@/services/i18n';
 import { setPreferences, usePreferences } from '@/store/preferences';
@@ -80,6 +81,7 @@ export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactEl
       <Group title={t('settings.reminders.title')}>
         <PermissionRow />
         {pageRow('discreet', Sprout)}
+        <LiveStatusSetting />
       </Group>
       <Group title={t('settings.display')}>
         {pageRow('appearance', Palette)}
