@@ -48,21 +48,26 @@ export const readOffice = (db: Db, id: string): Promise<PlacedOffice | null> =>
 
 export type LabSeries = { kind: LabKind; readings: DatedReading[] };
 
-const LABS_TAKEN = "appointments a JOIN labValues l ON l.appointmentId = a.id WHERE a.status <> 'cancelled'";
+const LABS_TAKEN =
+  "appointments a CROSS JOIN labValues l ON l.appointmentId = a.id WHERE a.status <> 'cancelled'";
 const { kind, value, below, appointmentId } = labValues.fields('v');
-const SHOWN_KIND = `coalesce($kind, (SELECT kind FROM ${LABS_TAKEN} ORDER BY kind = 'viral_load' DESC, kind LIMIT 1), 'viral_load')`;
+const SHOWN_KIND = `coalesce($kind,
+  (SELECT kind FROM ${LABS_TAKEN} AND kind = 'viral_load' LIMIT 1),
+  (SELECT kind FROM ${LABS_TAKEN} LIMIT 1), 'viral_load')`;
 
-/** Oldest first. Without `wanted`, it is the viral load, or else a kind that has values. */
-export const loadLabSeries = (db: Db, wanted: LabKind | null): Promise<LabSeries> =>
+/** The latest `limit` values, oldest first. Without `wanted`, it is the viral load, or else a kind that has values. */
+export const loadLabSeries = (db: Db, wanted: LabKind | null, limit?: number): Promise<LabSeries> =>
   selectJson(
     db,
     jsonObject({
       kind: SHOWN_KIND,
       readings: jsonArray(
         jsonObject({ kind, value, below, appointmentId, at: 'v.at' }),
-        `SELECT l.*, a.at FROM ${LABS_TAKEN} AND l.kind = ${SHOWN_KIND} ORDER BY a.at, a.rowid`,
+        `SELECT * FROM (
+           SELECT l.*, a.at FROM ${LABS_TAKEN} AND l.kind = ${SHOWN_KIND} ORDER BY a.at DESC LIMIT $limit
+         ) ORDER BY at`,
         'v',
       ),
     }),
-    { $kind: wanted },
+    { $kind: wanted, $limit: limit ?? -1 },
   );

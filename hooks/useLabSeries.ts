@@ -3,8 +3,11 @@ import { type LabSeries, loadLabSeries } from '@/db/appointments';
 import type { LabKind } from '@/types/health';
 import { type Query, useQuery } from './useQuery';
 
-/** The values of one kind, and the way to choose another. */
-export const useLabSeries = (initial: LabKind | null): [Query<LabSeries>, (kind: LabKind) => void] => {
+/** The latest `limit` values of one kind, or all of them, and the way to choose another. */
+export const useLabSeries = (
+  initial: LabKind | null,
+  limit?: number,
+): [Query<LabSeries>, (kind: LabKind) => void] => {
   const [kind, setKind] = useState(initial);
-  return [useQuery(useCallback((db) => loadLabSeries(db, kind), [kind])), setKind];
+  return [useQuery(useCallback((db) => loadLabSeries(db, kind, limit), [kind, limit])), setKind];
 };

@@ -10,7 +10,7 @@ import type { Day } from '@/types/time';
 import { AppText } from '../AppText';
 import { Wrap } from '../Wrap';
 import { type Axis, linearAxis, logAxis, timeAxis } from './axes';
-import { LegendEntry, type Mark, MARKS, Marks } from './marks';
+import { type Centre, LegendEntry, type Mark, MARKS, Marks } from './marks';
 import { HIDDEN, Plot, useLabelStyle } from './Plot';
 
 /** `points` is in date order and not empty. */
@@ -22,25 +22,39 @@ type Scale = (value: number) => number;
 type SeriesProps = { data?: Datum[]; scale?: { x: Scale; y: Scale } };
 
 const HEIGHT = 200;
+/** Up to this many points are all marked at full size. */
+const MANY = 24;
 
 const marksIn = (points: { mark: Mark }[]): Mark[] =>
   MARKS.filter((mark) => points.some((point) => point.mark === mark));
 
+const FULL_RADIUS = 4.5;
+
+/** Hollow marks that overlap would read as a solid line of measured values. The latest always stays. */
+const apart = (centres: Centre[]): Centre[] =>
+  centres.reduceRight<Centre[]>((kept, [x, y]) => {
+    const crowded = kept.some(([keptX, keptY]) => Math.hypot(keptX - x, keptY - y) < 3 * FULL_RADIUS);
+    return crowded ? kept : [[x, y], ...kept];
+  }, []);
+
 const MarkedCurve = (props: SeriesProps): ReactElement | null => {
   const { data, scale } = props;
   if (!data || !scale) return null;
-  const radius = Math.max(1.6, Math.min(4.5, 120 / data.length));
+  const crowded = data.length > MANY;
+  const radius = Math.max(1.6, Math.min(FULL_RADIUS, 120 / data.length));
   return (
     <G>
       <Curve {...(props as object)} />
-      {marksIn(data).map((mark) => (
-        <Marks
-          key={mark}
-          mark={mark}
-          radius={radius}
-          centres={data.filter((datum) => datum.mark === mark).map(({ x, y }) => [scale.x(x), scale.y(y)])}
-        />
-      ))}
+      {marksIn(data).map((mark) => {
+        const centres = data
+          .filter((datum) => datum.mark === mark)
+          .map(({ x, y }): Centre => [scale.x(x), scale.y(y)]);
+        return mark === 'exact' ? (
+          <Marks key={mark} mark={mark} radius={radius} centres={centres} />
+        ) : (
+          <Marks key={mark} mark={mark} radius={FULL_RADIUS} centres={crowded ? apart(centres) : centres} />
+        );
+      })}
     </G>
   );
 };
@@ -111,7 +125,7 @@ export const TrendChart = ({ name, unit, log, points }: Props): ReactElement => 
                 data={data.length === 1 ? [...data, ...data] : data}
                 groupComponent={<G />}
                 dataComponent={<MarkedCurve />}
-                style={{ data: { stroke: colors.accent, strokeWidth: data.length > 40 ? 1 : 2 } }}
+                style={{ data: { stroke: colors.accent, strokeWidth: data.length > MANY ? 1 : 2 } }}
               />
             </>
           );

@@ -9,7 +9,9 @@ import { AppText } from '../AppText';
 export const MARKS = ['exact', 'below', 'undetected'] as const;
 export type Mark = (typeof MARKS)[number];
 
-type Props = { mark: Mark; centres: [number, number][]; radius: number };
+export type Centre = [x: number, y: number];
+
+type Props = { mark: Mark; centres: Centre[]; radius: number };
 
 const circle = (r: number): string => `m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
 const triangleDown = (r: number): string => `m${-1.2 * r} ${-0.8 * r}h${2.4 * r}l${-1.2 * r} ${2.1 * r}z`;

@@ -132,6 +132,8 @@ test('lists and lab values are in date order, whatever the order of entry', asyn
   expect(await days('past')).toEqual(['2027-02-01', '2026-09-01']);
   const { kind, readings } = await readDatabase((db) => loadLabSeries(db, null));
   expect([kind, ...readings.map(({ value }) => value)]).toEqual(['cd4', 8500, 90, 2]);
+  const latest = await readDatabase((db) => loadLabSeries(db, 'cd4', 2));
+  expect(latest.readings.map(({ value }) => value)).toEqual([90, 2]);
 });
 
 describe('types', () => {

@@ -13,11 +13,13 @@ import { labText } from '@/services/i18n/findings';
 import { dayText } from '@/services/i18n/format';
 
 const LISTED = 3;
+/** Ten years of quarterly tests. The full list charts every value. */
+const CHARTED = 40;
 
 export const LatestLabs = (): ReactElement => {
   const { navigate } = useNavigation();
   const zone = useZone();
-  const [query, choose] = useLabSeries(null);
+  const [query, choose] = useLabSeries(null, CHARTED);
   const { kind, readings = [] } = query.data ?? {};
   const seeAll = readings.length > LISTED && (
     <Button
