@@ -45,6 +45,8 @@ const useStyles = themedStyles(({ textScale }) => ({
       variant,
       {
         fontWeight,
+        // A browser would align a right-to-left name to the right.
+        textAlign: 'left',
         fontSize: Math.round(fontSize * textScale),
         lineHeight: Math.round(lineHeight * textScale),
       },

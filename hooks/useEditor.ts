@@ -23,7 +23,7 @@ export type Editor<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
   submit: () => Promise<void>;
   saving: boolean;
-  /** Why the last save failed, when no field is to blame. */
+  /** Why the last save failed. */
   failure: string | null;
   /** Goes back without asking about unsaved changes, as after a delete. */
   leave: () => void;
@@ -40,7 +40,7 @@ export const useEditor = <Values extends FieldValues>({
   const [failure, setFailure] = useState<string | null>(null);
   const busy = useRef(false);
   const finished = useRef(false);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, errors } = form.formState;
 
   usePreventRemove(isDirty, async ({ data }) => {
     const discard =
@@ -68,7 +68,7 @@ export const useEditor = <Values extends FieldValues>({
       const field =
         error instanceof Refusal && error.field !== null && error.field in values ? error.field : null;
       if (field) form.setError(field as Path<Values>, { message: failureMessage(error) });
-      setFailure(field ? t('common.errors.checkFields') : failureMessage(error));
+      else setFailure(failureMessage(error));
     }
   };
 
@@ -76,9 +76,10 @@ export const useEditor = <Values extends FieldValues>({
     if (busy.current || finished.current) return;
     busy.current = true;
     setFailure(null);
-    await form.handleSubmit(write, () => setFailure(t('common.errors.checkFields')))();
+    await form.handleSubmit(write)();
     busy.current = false;
   };
 
-  return { form, submit, saving: isSubmitting, failure, leave };
+  const unfit = Object.keys(errors).length > 0 ? t('common.errors.checkFields') : null;
+  return { form, submit, saving: isSubmitting, failure: failure ?? unfit, leave };
 };

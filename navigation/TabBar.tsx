@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Glyph } from '@/components/Glyph';
 import { TAB_ICONS } from '@/components/tabIcons';
@@ -10,8 +11,9 @@ import { themedStyles } from '@/theme';
 import { RADIUS, SPACE, TYPE } from '@/theme/tokens';
 import type { TabName } from '@/types/preferences';
 
-export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
+export const TabBar = ({ state, navigation }: BottomTabBarProps): ReactElement => {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {

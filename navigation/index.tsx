@@ -1,14 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement, type ReactElement, useEffect, useMemo } from 'react';
 import { SECOND } from '@/constants/time';
 import { useEvaluated } from '@/store/app';
 import { useTheme } from '@/theme';
 import type { ScreenProps, StackRoutes } from '@/types/navigation';
+import { createStack } from './navigators';
 import { laterScreen, laterScreens, tabScreen } from './screens';
 import { Tabs } from './Tabs';
 
-const Stack = createNativeStackNavigator<StackRoutes>();
+const Stack = createStack<StackRoutes>();
 
 const PUSHED = [
   'MedicationSetup',

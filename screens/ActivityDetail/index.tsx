@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useCallback } from 'react';
-import { Gone } from '@/components/partners/Gone';
+import { Gone } from '@/components/Gone';
 import { Button } from '@/components/Button';
 import { HealthStoreStatus } from '@/components/healthStore/HealthStoreStatus';
 import { IconButton } from '@/components/IconButton';

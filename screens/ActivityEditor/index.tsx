@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback } from 'react';
-import { Gone } from '@/components/partners/Gone';
+import { Gone } from '@/components/Gone';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { type ActivityRecord, readActivity } from '@/db/activityRecord';

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { Gone } from '@/components/partners/Gone';
+import { Gone } from '@/components/Gone';
 import { readAppointment } from '@/db/appointments';
 import { useDeleteAndLeave } from '@/hooks/useDeleteAndLeave';
 import { useQuery } from '@/hooks/useQuery';

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { RECORD_ICONS } from '@/components/icons';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { Gone } from '@/components/partners/Gone';
+import { Gone } from '@/components/Gone';
 import type { Db } from '@/db/sql';
 import { intakes } from '@/db/tables';
 import { useQuery } from '@/hooks/useQuery';

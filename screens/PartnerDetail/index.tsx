@@ -5,7 +5,7 @@ import { ActivityList } from '@/components/activities/ActivityList';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { Gone } from '@/components/partners/Gone';
+import { Gone } from '@/components/Gone';
 import { readPartnerRecord } from '@/db/partners';
 import { useDeleteAndLeave } from '@/hooks/useDeleteAndLeave';
 import { useQuery } from '@/hooks/useQuery';

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { Gone } from '@/components/partners/Gone';
+import { Gone } from '@/components/Gone';
 import { readPartnerRecord } from '@/db/partners';
 import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/services/i18n';

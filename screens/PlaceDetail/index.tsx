@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { Gone } from '@/components/partners/Gone';
+import { Gone } from '@/components/Gone';
 import { placeUseText } from '@/components/places/placeUseText';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';

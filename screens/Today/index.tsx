@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { RECORD_ICONS } from '@/components/icons';
 import { Page } from '@/components/Page';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useToday } from '@/hooks/useFormat';
 import { t } from '@/services/i18n';
 import { dayText } from '@/services/i18n/format';
@@ -24,6 +25,7 @@ import { ZoneBanner } from './components/ZoneBanner';
 export const TodayScreen = (): ReactElement => {
   const navigation = useNavigation();
   const today = useToday();
+  const painted = useAfterPaint();
   const kinds = useEvaluated(useShallow(({ situation }) => situation.standings.map(({ kind }) => kind)));
   const addMedication = (): void => navigation.navigate('MedicationSetup');
   // ART and PrEP are not set up together, so two medications are all there can be.
@@ -44,7 +46,7 @@ export const TodayScreen = (): ReactElement => {
     >
       <WarningBanners />
       <PressBanner />
-      <ZoneBanner />
+      {painted && <ZoneBanner />}
       {kinds.map((kind) => (
         <DoseCard key={kind} kind={kind} />
       ))}

@@ -1,10 +1,10 @@
-import { getCalendars } from 'expo-localization';
 import moment from 'moment';
 import { DAY, MINUTE } from '@/constants/time';
 import { dayOf, minuteOf } from '@/rules/time';
 import type { Preferences } from '@/types/preferences';
 import type { Day, Instant, MinuteOfDay, Zone } from '@/types/time';
 import { t } from '.';
+import { type Conventions, deviceConventions } from './conventions';
 
 const DAY_PATTERNS = {
   /** Monday, 1 March */
@@ -37,15 +37,15 @@ export const spanText = (milliseconds: number): string => {
     : t('common.span.hoursMinutes', { hours, minutes });
 };
 
-let calendar: ReturnType<typeof getCalendars>[0] | null = null;
-const deviceCalendar = (): ReturnType<typeof getCalendars>[0] => (calendar ??= getCalendars()[0]);
+let known: Conventions | null = null;
+const conventions = (): Conventions => (known ??= deviceConventions());
 
 export const usesTwentyFourHours = (clockStyle: Preferences['clockStyle']): boolean =>
-  clockStyle === 'system' ? (deviceCalendar().uses24hourClock ?? true) : clockStyle === '24';
+  clockStyle === 'system' ? conventions().twentyFourHours : clockStyle === '24';
 
 /** 0 is Sunday. */
 export const firstWeekdayFrom = (chosen: number | null): number =>
-  chosen ?? (deviceCalendar().firstWeekday ?? 2) - 1;
+  chosen ?? conventions().firstWeekday;
 
 export type Format = {
   twentyFourHours: boolean;
