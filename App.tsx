@@ -8,7 +8,6 @@ import { ErrorBoundary } from '@/components/privacy/ErrorBoundary';
 import { LockGate } from '@/components/privacy/LockGate';
 import { Recovery } from '@/components/privacy/Recovery';
 import { Navigation } from '@/navigation';
-import { readDatabase } from '@/services/database';
 import { problemOf } from '@/services/database/problem';
 import { t } from '@/services/i18n';
 import { useApp } from '@/store/app';
@@ -18,9 +17,6 @@ import { keepCurrent } from '@/store/lifecycle';
 import { keepLocked } from '@/store/lock';
 import { Themed, themedStyles, useTheme } from '@/theme';
 import { MAX_WIDTH } from '@/theme/tokens';
-
-// Opening is the slowest part of a launch, so it starts before React does. `launch` meets any failure again.
-readDatabase(async () => undefined).catch(() => undefined);
 
 const Content = (): ReactElement => {
   const styles = useStyles();

@@ -17,6 +17,7 @@ import type { Icon } from './icons';
 type Props = {
   title: string;
   body?: string;
+  /** Left out, it is a plain note: the accent's tint can be green, which would read as "all is well". */
   tone?: Tone;
   icon?: Icon;
   action?: { label: string; onPress: () => void };
@@ -29,7 +30,7 @@ type Props = {
 export const Banner = ({
   title,
   body,
-  tone = 'accent',
+  tone,
   icon,
   action,
   onDismiss,
@@ -40,7 +41,7 @@ export const Banner = ({
   const alarming = tone === 'caution' || tone === 'danger';
   return (
     <Card tone={tone} role={announced ? 'alert' : undefined} style={styles.banner}>
-      <Glyph icon={icon ?? (alarming ? TriangleAlert : Info)} color={tone} />
+      <Glyph icon={icon ?? (alarming ? TriangleAlert : Info)} color={tone ?? 'accent'} />
       <View style={styles.text}>
         <AppText variant="strong">{title}</AppText>
         {body ? <AppText variant="small">{body}</AppText> : null}

@@ -59,6 +59,8 @@ export const Row = ({
 
 const styles = StyleSheet.create({
   row: {
+    // A disabled row's text says why, so only its control is dimmed.
+    opacity: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,7 @@ export const Touch = ({ style, disabled, ...props }: Props): ReactElement => (
     role="button"
     disabled={disabled}
     {...props}
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
   />
 );
 

@@ -67,19 +67,20 @@ export const replaceAllRows = async (db: Db, rows: AllRows, onProgress: OnProgre
   for (const [, table] of [...ENTRIES].reverse()) await table.remove(db);
   await profileTable.update(db, rows.profile, '');
 
+  // A bad row is found by counting, since in a browser a failed statement does not say why it failed.
+  await db.execAsync('PRAGMA defer_foreign_keys = ON');
   const total = ENTRIES.reduce((sum, [name]) => sum + rows[name].length, 0);
   let done = 0;
   for (const [name, table] of ENTRIES) {
     for (let start = 0; start < rows[name].length; start += ROWS_PER_STATEMENT) {
       const batch = rows[name].slice(start, start + ROWS_PER_STATEMENT);
-      await table.put(db, batch).catch((error: unknown) => {
-        throw /constraint/i.test(String(error)) ? new InconsistentRowsError() : error;
-      });
+      await table.put(db, batch, 'IGNORE');
       done += batch.length;
       onProgress(done / total);
     }
     if ((await countRows(db, table.name)) !== rows[name].length) throw new InconsistentRowsError();
   }
+  if ((await countRows(db, 'pragma_foreign_key_check')) > 0) throw new InconsistentRowsError();
 };
 
 export const photoPathsIn = ({

@@ -13,7 +13,7 @@ export type Table<Row> = {
   all: (db: Db, clause?: string, params?: Params) => Promise<Row[]>;
   first: (db: Db, clause?: string, params?: Params) => Promise<Row | null>;
   /** Inserts the rows in one statement; with `key`, a row that has the same key is updated. */
-  put: (db: Db, rows: Row[]) => Promise<void>;
+  put: (db: Db, rows: Row[], invalid?: 'ABORT' | 'IGNORE') => Promise<void>;
   update: (db: Db, changes: Partial<Row>, clause: string, params?: (string | number)[]) => Promise<void>;
   remove: (db: Db, clause?: string, params?: Params) => Promise<void>;
 };
@@ -45,11 +45,11 @@ export const defineTable = <Row extends object>(
     list,
     all,
     first: async (db, clause = '', params = []) => (await all(db, `${clause} LIMIT 1`, params))[0] ?? null,
-    put: async (db, rows) => {
+    put: async (db, rows, invalid = 'ABORT') => {
       if (rows.length === 0) return;
       const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
       await db.runAsync(
-        `INSERT INTO ${name} (${columns.join(', ')}) SELECT ${values} FROM json_each(?) WHERE true ${upsert}`,
+        `INSERT OR ${invalid} INTO ${name} (${columns.join(', ')}) SELECT ${values} FROM json_each(?) WHERE true ${upsert}`,
         [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
       );
     },

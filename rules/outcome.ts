@@ -83,7 +83,7 @@ export const outcomeOf = (stored: Records, encounter: Encounter, shown: Present)
     exemption,
     prep,
     followUps: prep && situation.course?.exposures.includes(encounter.at) ? situation.course.owed : [],
-    pillOverdue: situation.standings.some(({ kind, phase }) => kind === 'prep' && phase === 'overdue'),
+    pillOverdue: situation.pillOverdue,
     doxy: doxyOutcome(records, situation, encounter),
   };
 };

@@ -81,15 +81,18 @@ export const evaluate = (records: Records, present: Present): Situation => {
     return { ...unscheduled, phase, nextDoseAt: null };
   };
 
+  const standings = MEDICATION_KINDS.flatMap((kind) => shownRegimen(records, kind) ?? []).map((regimen) => ({
+    ...timing(regimen),
+    kind: regimen.kind,
+    lastIntake: regimen.intakes.at(-1) ?? null,
+    confirm: judgeConfirm(regimen, 'app', present),
+    lowStock: isLowStock(regimen),
+  }));
+
   return {
     today: dayOf(now, zone),
-    standings: MEDICATION_KINDS.flatMap((kind) => shownRegimen(records, kind) ?? []).map((regimen) => ({
-      ...timing(regimen),
-      kind: regimen.kind,
-      lastIntake: regimen.intakes.at(-1) ?? null,
-      confirm: judgeConfirm(regimen, 'app', present),
-      lowStock: isLowStock(regimen),
-    })),
+    standings,
+    pillOverdue: standings.some(({ kind, phase }) => kind === 'prep' && phase === 'overdue'),
     protection: preventing && protectionNow(preventing, courses, present),
     course,
     warnings: warnings.filter(({ arisesAt }) => arisesAt <= now),

@@ -79,6 +79,10 @@ const warningFor = (
     arisesAt,
     pepDeadline,
     retestDay,
+    nextTestDay: Math.max(
+      dayOf(now, zone),
+      (records.lastHivResultAt ?? -Infinity) > at ? retestDay : -Infinity,
+    ),
     undetectable:
       untrusted.length > 0 && untrusted.every(({ hivStatus }) => hivStatus === 'positive_undetectable'),
     dismissed: isDismissed(records.dismissals, id, kind),

@@ -1,4 +1,5 @@
 import { Linking } from 'react-native';
+import { duringExcursion } from '@/services/lock/excursion';
 import { notificationCenter } from '@/services/reminders/center';
 import { useApp } from './app';
 import { refresh } from './commit';
@@ -10,6 +11,6 @@ export const remindersFireWhileClosed = (): boolean => notificationCenter.firesW
 export const allowNotifications = async (): Promise<void> => {
   if (remindersFireWhileClosed() && (await notificationCenter.permission()) === 'denied')
     return Linking.openSettings();
-  useApp.setState({ notificationPermission: await notificationCenter.askPermission() });
+  useApp.setState({ notificationPermission: await duringExcursion(notificationCenter.askPermission) });
   await refresh();
 };

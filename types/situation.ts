@@ -77,6 +77,8 @@ export type Warning = {
   pepDeadline: Instant;
   /** The first day on which an HIV test settles it. */
   retestDay: Day;
+  /** The day to plan a test for: today, or the retest day once there is a result since the activity. */
+  nextTestDay: Day;
   /** Every untrusted partner is undetectable. */
   undetectable: boolean;
   dismissed: boolean;
@@ -107,6 +109,8 @@ export type Situation = {
   /** Null while PrEP is hidden or the user's own status is positive. */
   protection: Protection | null;
   course: CourseProgress | null;
+  /** A PrEP pill is overdue. Only then may a warning say to take one. */
+  pillOverdue: boolean;
   /** Most urgent first, dismissed ones included. */
   warnings: Warning[];
   /** Warnings that time alone will raise. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Query } from '@/hooks/useQuery';
 import { Loaded } from '../Loaded';
 import { Page } from '../Page';
-import { Gone } from '../partners/Gone';
+import { Gone } from '../Gone';
 
 type Props<T> = { title: string; query: Query<T | null>; children: (record: T) => ReactElement };
 

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Card } from '../Card';
 import { Glyph } from '../Glyph';
@@ -51,7 +51,7 @@ export const RowChoice = <Value,>({ label, options, value, onChange }: ChoicePro
           aria-checked={selected}
           title={option.label}
           detail={option.detail}
-          trailing={<Glyph icon={selected ? CircleDot : Circle} color={selected ? 'accent' : 'outline'} />}
+          trailing={<Glyph icon={selected ? CircleCheck : Circle} color={selected ? 'accent' : 'outline'} />}
           onPress={() => onChange(option.value)}
         />
       );

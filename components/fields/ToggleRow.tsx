@@ -19,7 +19,7 @@ export const ToggleRow = ({ value, onChange, ...row }: Props): ReactElement => {
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.on]}>
+        <View style={[styles.track, value && styles.on, row.disabled && styles.disabled]}>
           <View style={styles.thumb} />
         </View>
       }
@@ -29,6 +29,7 @@ export const ToggleRow = ({ value, onChange, ...row }: Props): ReactElement => {
 
 const useStyles = themedStyles(({ colors }) => ({
   track: { width: 48, padding: 3, borderRadius: RADIUS.round, backgroundColor: colors.outline },
+  disabled: { opacity: 0.4 },
   on: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: RADIUS.round, backgroundColor: colors.card },
 }));

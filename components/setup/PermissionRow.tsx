@@ -2,13 +2,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { t } from '@/services/i18n';
-import { duringExcursion } from '@/services/lock/excursion';
 import { useApp } from '@/store/app';
 import { attempt } from '@/store/feedback';
 import { allowNotifications, remindersFireWhileClosed } from '@/store/notifications';
 import { Row } from '../Row';
 
-export const askForReminders = (): Promise<boolean> => attempt(() => duringExcursion(allowNotifications));
+export const askForReminders = (): Promise<boolean> => attempt(allowNotifications);
 
 /** Whether reminders can reach the user. It is a button wherever pressing can change that. */
 export const PermissionRow = (): ReactElement => {

@@ -48,7 +48,8 @@ export const notificationCenter: NotificationCenter = {
     if (available()) await Notification.requestPermission();
     return permission();
   },
-  pending: async () => [...pending.values()],
+  // Answers in a later task, as a phone does, so that replanning never holds up the frame that shows a write.
+  pending: () => new Promise((resolve) => setTimeout(() => resolve([...pending.values()]), 0)),
   add: async (request) => {
     pending.set(request.id, request);
     timer ??= setInterval(fireDue, 1000);

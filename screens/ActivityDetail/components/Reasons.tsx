@@ -9,7 +9,7 @@ import { Card } from '@/components/Card';
 import { RECORD_ICONS } from '@/components/icons';
 import { doxyTitle, followUpText } from '@/components/warnings/outcomeLines';
 import { warningWording } from '@/components/warnings/wording';
-import { useFormat, useToday } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/useFormat';
 import { useOutcome } from '@/hooks/useOutcome';
 import { type Exemption, untrustedIn } from '@/rules/exposure';
 import type { DoxyOutcome, NoWarning } from '@/rules/outcome';
@@ -47,24 +47,21 @@ const BringBack = ({ title, ...dismissal }: Dismissal & { title: string }): Reac
 type WarningProps = { warning: Warning; now: Instant; pillOverdue: boolean };
 
 const PrepWarning = ({ warning, ...context }: WarningProps): ReactElement => {
-  const { kind, activityId, activityAt, retestDay, dismissed } = warning;
+  const { kind, activityId, nextTestDay, dismissed } = warning;
   const navigation = useNavigation();
-  const today = useToday();
   const wording = warningWording(warning, { ...context, format: useFormat() });
-  // W7: the first test is for now, and the second for the day that settles it.
-  const testedSince = useEvaluated(({ records }) => (records.lastHivResultAt ?? -Infinity) > activityAt);
   const planTest = {
     label: t('activities.detail.planTest'),
     onPress: () =>
       navigation.navigate('AppointmentEditor', {
         hivTest: true,
-        day: testedSince ? Math.max(today, retestDay) : today,
+        day: nextTestDay,
       }),
   };
   return (
     <Banner
       {...wording}
-      tone={kind === 'condom' ? 'accent' : 'caution'}
+      tone={kind === 'condom' ? undefined : 'caution'}
       action={kind === 'test' ? planTest : undefined}
     >
       {dismissed && <BringBack title={wording.title} activityId={activityId} kind={kind} />}

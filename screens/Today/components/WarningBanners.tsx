@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { RECORD_ICONS } from '@/components/icons';
 import { warningWording, type Wording } from '@/components/warnings/wording';
-import { useFormat, useToday } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/services/i18n';
 import { useEvaluated, usePresent } from '@/store/app';
 import { dismissWarnings, restoreWarnings } from '@/store/dismissals';
@@ -26,20 +26,15 @@ type Props = { lead: Warning; all: Warning[] };
 const PrepBanner = ({ lead, all }: Props): ReactElement => {
   const navigation = useNavigation();
   const format = useFormat();
-  const today = useToday();
-  const pillOverdue = useEvaluated(({ situation }) =>
-    situation.standings.some(({ kind, phase }) => kind === 'prep' && phase === 'overdue'),
-  );
+  const pillOverdue = useEvaluated(({ situation }) => situation.pillOverdue);
   const wordingAt = (now: Instant): Wording => warningWording(lead, { format, now, pillOverdue });
   const title = usePresent(({ now }) => wordingAt(now).title);
   const { kind, activityId } = lead;
-  const testedSince = useEvaluated(({ records }) => (records.lastHivResultAt ?? -Infinity) > lead.activityAt);
 
-  // W7: a test now, and once that is done, one on the day that settles it.
   const planTest = (): void =>
     navigation.navigate('AppointmentEditor', {
       hivTest: true,
-      day: testedSince ? Math.max(today, lead.retestDay) : today,
+      day: lead.nextTestDay,
     });
   const action =
     kind === 'test'
@@ -53,7 +48,7 @@ const PrepBanner = ({ lead, all }: Props): ReactElement => {
     <Banner
       title={title}
       announced
-      tone={kind === 'condom' ? 'accent' : 'caution'}
+      tone={kind === 'condom' ? undefined : 'caution'}
       action={action}
       onDismiss={() => dismiss(kind, all)}
     >
