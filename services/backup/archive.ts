@@ -133,7 +133,7 @@ export type Archive = {
   data: BackupData;
   /** Unpacks and checks the photos that the records name, and no other entry. */
   eachPhoto: (
-    use: (path: string, bytes: Uint8Array) => Promise<void>,
+    take: (path: string, bytes: Uint8Array) => Promise<void>,
     onProgress: OnProgress,
   ) => Promise<void>;
 };
@@ -170,12 +170,12 @@ export const openArchive = async (zip: Uint8Array): Promise<Archive> => {
 
   return {
     data,
-    eachPhoto: async (use, onProgress) => {
+    eachPhoto: async (take, onProgress) => {
       let done = 0;
       for (const batch of inBatches(photos)) {
         const unpacked = extract(zip, batch);
         for (const { path, name } of batch) {
-          await use(path, await verified(PHOTOS + path, unpacked[name]));
+          await take(path, await verified(PHOTOS + path, unpacked[name]));
           onProgress(++done / photos.length);
         }
       }

@@ -15,7 +15,6 @@ import { type Exemption, untrustedIn } from '@/rules/exposure';
 import type { DoxyOutcome, NoWarning } from '@/rules/outcome';
 import { t } from '@/services/i18n';
 import { spanText } from '@/services/i18n/format';
-import { useEvaluated } from '@/store/app';
 import { restoreWarnings } from '@/store/dismissals';
 import { attempt } from '@/store/feedback';
 import { SPACE } from '@/theme/tokens';
