@@ -2,7 +2,7 @@
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plane from 'lucide-react-native/icons/plane';
 import X from 'lucide-react-native/icons/x';
-import { encounterTitle } from '@/components/activities/titles';
+import { encounterTitle, isolated } from '@/components/activities/titles';
 import { appointmentTypeName } from '@/components/appointments/titles';
 import { type Icon, RECORD_ICONS } from '@/components/icons';
 import { exemptionOf } from '@/rules/exposure';
@@ -77,7 +77,7 @@ const partsOf = (entry: TimelineEntry): Parts => {
         icon: RECORD_ICONS.appointment,
         tone: 'accent',
         title: appointmentTypeName(type),
-        details: [t(`calendar.entry.${status}`), office],
+        details: [t(`calendar.entry.${status}`), office && isolated(office)],
       };
     }
   }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { RECORD_ICONS } from '@/components/icons';
 import { t } from '@/services/i18n';
 import { dayText } from '@/services/i18n/format';
@@ -23,7 +23,7 @@ type DayActions = {
 const deletion = (detail: string | null, command: () => Promise<void>): Action => ({
   title: t('common.delete'),
   detail,
-  icon: Trash,
+  icon: Trash2,
   tone: 'danger',
   run: () => void attempt(command),
 });

@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Ribbon from 'lucide-react-native/icons/ribbon';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
+import { isolated } from '@/components/activities/titles';
 import { FourWeekOverview } from '@/components/adherence/FourWeekOverview';
 import { Card } from '@/components/Card';
 import { Page } from '@/components/Page';
@@ -20,7 +21,7 @@ export const ProfileScreen = (): ReactElement => {
       <Card rows>
         <Row
           leading={<Avatar path={photoPath} name={name} size={64} />}
-          title={name ?? t('profile.noName')}
+          title={name ? isolated(name) : t('profile.noName')}
           detail={t('profile.editor.title')}
           onPress={() => navigate('ProfileEditor')}
         />
@@ -28,8 +29,8 @@ export const ProfileScreen = (): ReactElement => {
       <Card rows>
         <Row
           icon={Ribbon}
-          title={t('profile.ownStatus')}
-          detail={t(`profile.status.${hivStatus}`)}
+          title={t('status.title')}
+          detail={t(`status.options.${hivStatus}.label`)}
           onPress={() => navigate('OwnStatus')}
         />
         <Row icon={UsersRound} title={t('profile.partners')} onPress={() => navigate('Partners')} />

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Glyph } from '@/components/Glyph';
 import { Touch } from '@/components/Touch';
 import { themedStyles } from '@/theme';
-import { RADIUS } from '@/theme/tokens';
+import { RADIUS, SPACE } from '@/theme/tokens';
 import type { CalendarDay } from '@/types/calendar';
 import type { Day } from '@/types/time';
-import { marksOf, spokenDay } from '../marks';
+import { MARK_SIZE, marksOf, spokenDay } from '../marks';
+import { MarkIcon } from './MarkIcon';
 
 type Props = {
   content: CalendarDay;
@@ -18,13 +18,10 @@ type Props = {
   onSelect: (day: Day) => void;
 };
 
-const MARK_SIZE = 13;
 /** Seven days share a narrow phone, so their numbers stop growing before other text does. */
 export const GRID_FONT_SCALE = 1.2;
 /** A browser knows no selected state for a button. */
 const SELECTED = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
-
-const MarkIcon = memo(Glyph);
 
 export const DayCell = memo(function DayCell({
   content,
@@ -44,27 +41,26 @@ export const DayCell = memo(function DayCell({
       onPress={() => onSelect(content.day)}
       style={styles.cell}
     >
-      <View style={[styles.ring, isToday && styles.today]}>
-        <View
-          style={[
-            styles.disc,
-            missed && styles.missed,
-            selected && (missed ? styles.selectedMissed : styles.selected),
-          ]}
+      <View
+        style={[
+          styles.disc,
+          missed && styles.missed,
+          selected && (missed ? styles.selectedMissed : styles.selected),
+        ]}
+      >
+        <AppText
+          variant="label"
+          tabular
+          color={selected ? 'onAccent' : plainInk}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
         >
-          <AppText
-            variant="label"
-            tabular
-            color={selected ? 'onAccent' : plainInk}
-            maxFontSizeMultiplier={GRID_FONT_SCALE}
-          >
-            {date}
-          </AppText>
-        </View>
+          {date}
+        </AppText>
+        {isToday && <View style={styles.ring} />}
       </View>
       <View style={styles.marks}>
-        {marks.map(({ name, icon, color }) => (
-          <MarkIcon key={name} icon={icon} color={color} size={MARK_SIZE} strokeWidth={2.5} />
+        {marks.map(({ name, shape, color }) => (
+          <MarkIcon key={name} shape={shape} color={color} />
         ))}
       </View>
     </Touch>
@@ -72,20 +68,25 @@ export const DayCell = memo(function DayCell({
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  cell: { flex: 1, alignItems: 'center', paddingBottom: 2 },
-  ring: { padding: 2, borderRadius: RADIUS.round, borderWidth: 1.5, borderColor: 'transparent' },
-  today: { borderColor: colors.accent },
-  disc: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  cell: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },
+  ring: {
+    position: 'absolute',
+    inset: -3,
+    borderRadius: RADIUS.round,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+  },
+  disc: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
   missed: { backgroundColor: colors.dangerTint },
   selected: { backgroundColor: colors.accent },
   selectedMissed: { backgroundColor: colors.danger },
   marks: {
     alignSelf: 'stretch',
-    minHeight: MARK_SIZE + 1,
+    minHeight: MARK_SIZE + 3,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: 1,
-    paddingTop: 1,
+    paddingTop: 3,
   },
 }));

@@ -4,10 +4,12 @@ import { AppText } from '@/components/AppText';
 import { useFirstWeekday, useToday } from '@/hooks/useFormat';
 import { daysBetween, startOfMonth, startOfWeek } from '@/rules/time';
 import { dayText } from '@/services/i18n/format';
+import { themedStyles } from '@/theme';
 import { SPACE } from '@/theme/tokens';
 import type { CalendarDay } from '@/types/calendar';
 import type { Day } from '@/types/time';
 import { DayCell, GRID_FONT_SCALE } from './DayCell';
+import { MarkShapes } from './MarkIcon';
 
 type Props = {
   /** Every day of the month that `selected` is in. */
@@ -21,9 +23,10 @@ const SWIPE_STARTS = 16;
 const SWIPE_TURNS = 48;
 
 const WeekdayNames = memo(function WeekdayNames({ firstWeekday }: { firstWeekday: number }): ReactElement {
+  const styles = useStyles();
   const start = startOfWeek(0, firstWeekday);
   return (
-    <View aria-hidden style={[styles.week, styles.names]}>
+    <View aria-hidden style={styles.names}>
       {daysBetween(start, start + 6).map((day) => (
         <AppText
           key={day}
@@ -42,6 +45,7 @@ const WeekdayNames = memo(function WeekdayNames({ firstWeekday }: { firstWeekday
 
 /** The month's grid. Cells are keyed by their place, so that turning the page reuses them. */
 export const Weeks = ({ days, selected, onSelect, onTurn }: Props): ReactElement => {
+  const styles = useStyles();
   const today = useToday();
   const firstWeekday = useFirstWeekday();
   const first = startOfMonth(selected);
@@ -60,6 +64,7 @@ export const Weeks = ({ days, selected, onSelect, onTurn }: Props): ReactElement
 
   return (
     <View {...swipe.panHandlers} style={styles.grid}>
+      <MarkShapes />
       <WeekdayNames firstWeekday={firstWeekday} />
       {Array.from({ length: Math.ceil((lead + days.length) / 7) }, (_, week) => (
         <View key={week} style={styles.week}>
@@ -85,9 +90,9 @@ export const Weeks = ({ days, selected, onSelect, onTurn }: Props): ReactElement
   );
 };
 
-const styles = StyleSheet.create({
-  grid: { paddingHorizontal: SPACE.xs + 2, paddingBottom: SPACE.sm, userSelect: 'none' },
-  week: { flexDirection: 'row' },
-  names: { paddingBottom: SPACE.xs },
+const useStyles = themedStyles(({ colors }) => ({
+  grid: { paddingHorizontal: SPACE.xs + 2, paddingBottom: SPACE.xs, userSelect: 'none' },
+  week: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
+  names: { flexDirection: 'row', paddingBottom: SPACE.xs },
   column: { flex: 1 },
-});
+}));

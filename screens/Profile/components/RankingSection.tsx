@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useCallback, useState } from 'react';
+import { isolated } from '@/components/activities/titles';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Loaded } from '@/components/Loaded';
@@ -33,7 +34,7 @@ export const RankingSection = ({ subject }: Props): ReactElement => {
               {entries.map(({ id, name, count, photoPath }) => (
                 <Row
                   key={id}
-                  title={name}
+                  title={isolated(name)}
                   detail={t('profile.statistics.count', { count })}
                   {...(subject === 'partners'
                     ? { leading: <Avatar path={photoPath} name={name} size={40} /> }
