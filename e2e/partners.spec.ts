@@ -18,7 +18,7 @@ const back = (page) => button(page, 'Back').click();
 test('trusting a partner clears both warnings as previewed, and taking it back returns them', async ({
   page,
 }) => {
-  const warnings = text(page, /^Ask a clinic about HIV PEP now$|opened a window until/);
+  const warnings = text(page, /^Ask a clinic about HIV PEP now$|opened a window that closes/);
   await onboard(page, { prep: { mode: 'on_demand' }, doxypep: true });
   await addPartner(page, { name: 'Sam', status: 'Positive' });
   await logActivity(page, { partners: ['Sam'] });

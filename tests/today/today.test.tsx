@@ -53,7 +53,7 @@ beforeEach(async () => {
   await saveMedication('art', { times: [8 * 60, 20 * 60], pillsLeft: 30 });
 });
 
-test.each(['INSERT INTO intakes', 'COMMIT'])(
+test.each(['INTO intakes', 'COMMIT'])(
   'a write that fails at %s is not shown as taken',
   async (failing) => {
     await openToday();
