@@ -9,7 +9,7 @@ import { loadRegimensForDays } from './regimens';
 import { type Db, jsonObject, selectJson } from './sql';
 
 export type SinceStart = Adherence & { firstDay: Day };
-export type DailyAdherence = { kind: MedicationKind; recent: FourWeeks; sinceStart: SinceStart };
+export type DailyAdherence = { kind: MedicationKind; recent: FourWeeks };
 export type OverviewCounts = { doses: number; activities: number; checkUps: number };
 export type Overview = { daily: DailyAdherence[]; counts: OverviewCounts };
 
@@ -37,16 +37,10 @@ export const loadOverview = async (db: Db, present: Present): Promise<Overview> 
   const { now, zone } = present;
   const today = dayOf(now, zone);
   const regimens = await loadRegimensForDays(db, today - OVERVIEW_DAYS - 1, today);
-  const daily: DailyAdherence[] = [];
-  for (const kind of MEDICATION_KINDS) {
+  const daily = MEDICATION_KINDS.flatMap((kind) => {
     const regimen = regimens[kind];
-    if (!regimen?.enabled || regimen.mode !== 'daily') continue;
-    daily.push({
-      kind,
-      recent: fourWeeks(regimen, present),
-      sinceStart: await loadSinceStart(db, kind, present),
-    });
-  }
+    return regimen?.enabled && regimen.mode === 'daily' ? { kind, recent: fourWeeks(regimen, present) } : [];
+  });
   const first = Math.min(
     today - OVERVIEW_DAYS + 1,
     ...daily.map(({ recent }) => recent.days[0]?.day ?? today),

@@ -3,6 +3,8 @@ import type { Db } from '@/db/sql';
 import { useApp } from '@/store/app';
 import { type Query, useQuery } from './useQuery';
 
+/** The first page is one screenful, so that a long list appears as fast as a short one. */
+const FIRST_PAGE = 6;
 const PAGE_SIZE = 30;
 
 /** Reads up to `limit` matching rows that follow `after`. */
@@ -30,8 +32,8 @@ export const usePages = <Filter, Row>(
 ): { query: Query<Row[]>; loadMore: () => void } => {
   const key = JSON.stringify(filter);
   const read = useMemo(() => pageReader(list, JSON.parse(key) as Filter), [list, key]);
-  const [asked, setAsked] = useState({ read, count: PAGE_SIZE });
-  const count = asked.read === read ? asked.count : PAGE_SIZE;
+  const [asked, setAsked] = useState({ read, count: FIRST_PAGE });
+  const count = asked.read === read ? asked.count : FIRST_PAGE;
   const query = useQuery(useCallback((db) => read(db, count), [read, count]));
   const loadMore = (): void => {
     if (query.data?.length === count) setAsked({ read, count: count + PAGE_SIZE });

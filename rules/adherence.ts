@@ -47,7 +47,10 @@ const tally = (states: DayState[]): Adherence => {
 };
 
 /** D6: the 28 days that end on the latest settled day. */
-export const fourWeeks = (regimen: Regimen, present: Present): FourWeeks => {
+export const fourWeeks = (whole: Regimen, present: Present): FourWeeks => {
+  // An on-demand pill says nothing about adherence, unless its day was due.
+  const intakes = whole.intakes.filter(({ role, day }) => role === 'daily' || periodOn(whole.periods, day));
+  const regimen = { ...whole, intakes };
   const today = dayOf(present.now, present.zone);
   const last = [today, today - 1].find((day) => dayState(regimen, day, present) !== 'pending') ?? today - 2;
   const days = daysBetween(last - OVERVIEW_DAYS + 1, last).map((day) => ({

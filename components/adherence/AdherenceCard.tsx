@@ -1,6 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
-import type { DailyAdherence } from '@/db/overview';
+import { type DailyAdherence, loadSinceStart } from '@/db/overview';
+import type { Db } from '@/db/sql';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useDosePresent } from '@/hooks/useDosePresent';
+import { useQuery } from '@/hooks/useQuery';
 import { t } from '@/services/i18n';
 import { dayText } from '@/services/i18n/format';
 import { themedStyles } from '@/theme';
@@ -32,7 +36,40 @@ const Figure = ({ title, detail, percent, variant }: FigureProps): ReactElement 
   );
 };
 
-export const AdherenceCard = ({ kind, recent, sinceStart }: DailyAdherence): ReactElement => {
+type SinceStartProps = Pick<DailyAdherence, 'kind'> & { expected: boolean };
+
+/** The one figure that reads the whole history, so it is read after the rest is on show. `expected` keeps its room. */
+const SinceStart = ({ kind, expected }: SinceStartProps): ReactElement | null => {
+  const styles = useStyles();
+  const present = useDosePresent();
+  const painted = useAfterPaint();
+  const { data, failed } = useQuery(
+    useCallback(
+      async (db: Db) => (painted ? loadSinceStart(db, kind, present) : null),
+      [kind, present, painted],
+    ),
+  );
+  if (data ? data.percent === null : !expected) return null;
+  const detail = data
+    ? t('adherence.sinceStartDetail', {
+        taken: data.taken,
+        count: data.taken + data.missed,
+        date: dayText(data.firstDay, 'dated'),
+      })
+    : t(failed ? 'common.loadFailed.title' : 'common.loading');
+  return (
+    <View style={[styles.head, styles.sinceStart]}>
+      <Figure
+        title={t('adherence.sinceStart')}
+        detail={detail}
+        percent={data?.percent ?? null}
+        variant="strong"
+      />
+    </View>
+  );
+};
+
+export const AdherenceCard = ({ kind, recent }: DailyAdherence): ReactElement => {
   const styles = useStyles();
   const medication = t(`common.medication.${kind}`);
   return (
@@ -51,20 +88,7 @@ export const AdherenceCard = ({ kind, recent, sinceStart }: DailyAdherence): Rea
         />
       </View>
       <DayPicture days={recent.days} />
-      {sinceStart.percent !== null && (
-        <View style={[styles.head, styles.sinceStart]}>
-          <Figure
-            title={t('adherence.sinceStart')}
-            detail={t('adherence.sinceStartDetail', {
-              taken: sinceStart.taken,
-              count: sinceStart.taken + sinceStart.missed,
-              date: dayText(sinceStart.firstDay, 'dated'),
-            })}
-            percent={sinceStart.percent}
-            variant="strong"
-          />
-        </View>
-      )}
+      <SinceStart kind={kind} expected={recent.percent !== null} />
       {recent.missed > 0 && (
         <AppText variant="small" color="muted">
           {t('adherence.reassurance')}

@@ -14,6 +14,7 @@ import { book, intakeRow, logSoloAt, take } from './records';
 
 const START = dayFromIso('2027-03-01');
 const overview = () => readDatabase((db) => loadOverview(db, readClock()));
+const sinceStart = (kind) => readDatabase((db) => loadSinceStart(db, kind, readClock()));
 const takeOn = (medication, days) =>
   commit((db) =>
     intakes.put(
@@ -33,9 +34,9 @@ test('the four weeks forget old missed days, and since the start keeps them', as
     {
       kind: 'art',
       recent: { taken: 28, missed: 0, percent: 100 },
-      sinceStart: { taken: 30, missed: 10, percent: 75, firstDay: START },
     },
   ]);
+  expect(await sinceStart('art')).toEqual({ taken: 30, missed: 10, percent: 75, firstDay: START });
   expect(counts.doses).toBe(28);
 });
 
@@ -44,7 +45,7 @@ test('a pill on the day of set-up counts, though that day was not due', async ()
   await saveMedication('art', {});
   await take('art', '2027-03-01T12:00:00+01:00');
   await openAppAt('2027-03-03T08:00:00+01:00');
-  expect((await overview()).daily[0].sinceStart).toEqual({
+  expect(await sinceStart('art')).toEqual({
     taken: 1,
     missed: 1,
     percent: 50,
@@ -52,7 +53,7 @@ test('a pill on the day of set-up counts, though that day was not due', async ()
   });
 });
 
-test('on-demand pills before and between daily stretches are left out of since the start', async () => {
+test('on-demand pills before and between daily stretches are left out of adherence', async () => {
   await saveMedication('prep', { mode: 'on_demand' });
   await openAppAt('2027-03-10T08:00:00+01:00');
   await take('prep', '2027-03-02T18:00:00+01:00', { pills: 2 });
@@ -69,7 +70,8 @@ test('on-demand pills before and between daily stretches are left out of since t
   await take('prep', '2027-03-20T07:00:00+01:00', { pills: 2 });
   await saveMedication('prep', { mode: 'daily' });
   // 10 March and today are taken, and 11 March is missed.
-  expect((await overview()).daily[0].sinceStart).toEqual({
+  expect((await overview()).daily[0].recent).toMatchObject({ taken: 2, missed: 1 });
+  expect(await sinceStart('prep')).toEqual({
     taken: 2,
     missed: 1,
     percent: 67,

@@ -53,27 +53,24 @@ beforeEach(async () => {
   await saveMedication('art', { times: [8 * 60, 20 * 60], pillsLeft: 30 });
 });
 
-test.each(['INTO intakes', 'COMMIT'])(
-  'a write that fails at %s is not shown as taken',
-  async (failing) => {
-    await openToday();
-    sqlite.beforeStatement = (sql) => {
-      if (sql.startsWith(failing)) throw new Error('database or disk is full');
-    };
-    await press(/^Confirm/);
-    await screen.findByText(/could not be saved/);
-    expect(screen.queryByText('Taken')).toBeNull();
-    expect(screen.queryByText('Undo')).toBeNull();
-    expect(screen.getByText('30 pills left')).toBeTruthy();
-    expect(successHaptic).not.toHaveBeenCalled();
+test.each(['INTO intakes', 'COMMIT'])('a write that fails at %s is not shown as taken', async (failing) => {
+  await openToday();
+  sqlite.beforeStatement = (sql) => {
+    if (sql.includes(failing)) throw new Error('database or disk is full');
+  };
+  await press(/^Confirm/);
+  await screen.findByText(/could not be saved/);
+  expect(screen.queryByText('Taken')).toBeNull();
+  expect(screen.queryByText('Undo')).toBeNull();
+  expect(screen.getByText('30 pills left')).toBeTruthy();
+  expect(successHaptic).not.toHaveBeenCalled();
 
-    sqlite.beforeStatement = null;
-    await press(/^Confirm/);
-    await screen.findByText('Taken');
-    expect(screen.getByText('29 pills left')).toBeTruthy();
-    expect(successHaptic).toHaveBeenCalledTimes(1);
-  },
-);
+  sqlite.beforeStatement = null;
+  await press(/^Confirm/);
+  await screen.findByText('Taken');
+  expect(screen.getByText('29 pills left')).toBeTruthy();
+  expect(successHaptic).toHaveBeenCalledTimes(1);
+});
 
 test('a passing minute redraws the countdown and no other text', async () => {
   await openToday();
