@@ -54,9 +54,13 @@ export const Page = ({
   return (
     <AboveKeyboard>
       <View style={[styles.page, { paddingTop: insets.top }]}>
-        <View style={[styles.header, back && styles.headerWithBack]}>
+        <View style={[styles.header, back ? styles.headerWithBack : styles.headerAlone]}>
           {back && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={back} />}
-          <AppText variant={back ? 'heading' : 'title'} numberOfLines={2} style={styles.title}>
+          <AppText
+            variant={back ? 'heading' : 'title'}
+            numberOfLines={2}
+            style={back ? styles.title : styles.titleAlone}
+          >
             {title}
           </AppText>
           {actions}
@@ -100,6 +104,9 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   headerWithBack: { paddingLeft: SPACE.sm },
   title: { flex: 1 },
+  // With large text, the actions go under a tab's title.
+  headerAlone: { flexWrap: 'wrap' },
+  titleAlone: { flexGrow: 1, flexShrink: 1 },
   panel: {
     flex: 1,
     overflow: 'hidden',

@@ -1,5 +1,6 @@
 /** Deleting everything. Once begun it is always finished, at the next launch if need be. */
 import { create } from 'zustand';
+import { DEFAULT_PREFERENCES } from '@/constants/preferences';
 import { destroyDatabase, sealDatabase, unsealDatabase } from '@/services/database';
 import { DatabaseProblem, problemOf } from '@/services/database/problem';
 import { deletePhotos, discardPickerCopies, listPhotos } from '@/services/photos/files';
@@ -8,7 +9,7 @@ import { useApp } from './app';
 import { showSnack } from './feedback';
 import { wake } from './lifecycle';
 import { outputsSettled } from './outputs';
-import { DEFAULT_PREFERENCES, usePreferences } from './preferences';
+import { usePreferences } from './preferences';
 import { clearSurfaces } from './surfaces';
 
 export const useErasure = create<{ running: boolean }>(() => ({ running: false }));

@@ -1,26 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { DEFAULT_PREFERENCES } from '@/constants/preferences';
 import { createQueue } from '@/services/queue';
-import { type Preferences, TABS } from '@/types/preferences';
-
-export const DEFAULT_PREFERENCES: Preferences = {
-  accent: 'leaf',
-  colorScheme: 'system',
-  clockStyle: 'system',
-  firstWeekday: null,
-  textSize: 'normal',
-  tabOrder: [...TABS],
-  hiddenTabs: [],
-  discreetTheme: 'plants',
-  showPillCounter: true,
-  showAdherence: true,
-  hiddenActivityFields: [],
-  calendarNewestFirst: true,
-  lockEnabled: false,
-  liveStatusEnabled: true,
-  crashReportsAllowed: false,
-};
+import type { Preferences } from '@/types/preferences';
 
 export const usePreferences = create<Preferences>()(
   persist(() => DEFAULT_PREFERENCES, {

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { RECORD_ICONS } from '@/components/icons';
 import { Page } from '@/components/Page';
+import { Wrap } from '@/components/Wrap';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useToday } from '@/hooks/useFormat';
 import { t } from '@/services/i18n';
@@ -35,14 +36,23 @@ export const TodayScreen = (): ReactElement => {
     <Page
       title={dayText(today, 'monthYear')}
       actions={
-        <IconButton
-          icon={Settings}
-          label={t('today.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        // Up here, because a floating button would lie over a card's Confirm.
+        <Wrap>
+          <Button
+            compact
+            kind="secondary"
+            icon={Plus}
+            label={t('today.logSex')}
+            onPress={() => navigation.navigate('ActivityEditor')}
+          />
+          <IconButton
+            icon={Settings}
+            label={t('today.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </Wrap>
       }
       top={<WeekStrip />}
-      add={{ label: t('today.logSex'), onPress: () => navigation.navigate('ActivityEditor') }}
     >
       <WarningBanners />
       <PressBanner />

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DEFAULT_PREFERENCES } from '@/constants/preferences';
 import { askToErase } from '@/components/privacy/askToErase';
 import { closeDatabase, readDatabase, sealDatabase } from '@/services/database';
 import { healthStore } from '@/services/healthStore';
@@ -8,7 +9,7 @@ import { surfaces } from '@/services/surfaces';
 import { useApp } from '@/store/app';
 import { eraseEverything } from '@/store/erase';
 import { useFeedback } from '@/store/feedback';
-import { DEFAULT_PREFERENCES, setPreferences, usePreferences } from '@/store/preferences';
+import { setPreferences, usePreferences } from '@/store/preferences';
 import { updateProfile } from '@/store/profile';
 import { device, photoFiles } from '../backup/support';
 import { notifications } from '../support/notifications';

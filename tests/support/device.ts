@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DEFAULT_PREFERENCES } from '@/constants/preferences';
 import { closeDatabase } from '@/services/database';
 import { currentEvaluated, useApp } from '@/store/app';
 import { refresh } from '@/store/commit';
 import { outputsSettled } from '@/store/outputs';
-import { DEFAULT_PREFERENCES, setPreferences } from '@/store/preferences';
+import { setPreferences } from '@/store/preferences';
 import { clock } from './clock';
 import { notifications } from './notifications';
 import { sqlite } from './sqlite';
