@@ -105,7 +105,7 @@ const useStyles = themedStyles(({ colors }) => ({
   headerWithBack: { paddingLeft: SPACE.sm },
   title: { flex: 1 },
   // With large text, the actions go under a tab's title.
-  headerAlone: { flexWrap: 'wrap' },
+  headerAlone: { flexWrap: 'wrap', alignContent: 'center' },
   titleAlone: { flexGrow: 1, flexShrink: 1 },
   panel: {
     flex: 1,

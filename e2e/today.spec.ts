@@ -80,10 +80,10 @@ test.describe(() => {
     await onboard(page, { at: '2027-02-28T08:50:00+01:00', art: {} });
     const card = doseCard(page, 'ART');
     await confirmDose(page, 'ART');
-    await expect(page.getByRole('heading', { name: 'February 2027' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'February', exact: true })).toBeVisible();
 
     await page.clock.setFixedTime(march(1, '00:01'));
-    await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'March', exact: true })).toBeVisible();
     await expect(card).toContainText(/Next dose09:00Today, in 8 h 59 min/);
     await expect(card).toContainText('Last taken yesterday 08:50');
     await expect(stripDay(page, 'Today: still to take')).toBeVisible();

@@ -54,8 +54,6 @@ export const adoptMedication = (
     await writeMedication(db, present, kind, changes);
   });
 
-export const showMedication = (kind: MedicationKind): Promise<void> => saveMedication(kind, {});
-
 export const hideMedication = (kind: MedicationKind): Promise<void> =>
   commit((db, present) => writeHidden(db, present, kind));
 

@@ -34,7 +34,7 @@ export const TodayScreen = (): ReactElement => {
 
   return (
     <Page
-      title={dayText(today, 'monthYear')}
+      title={dayText(today, 'monthLong')}
       actions={
         // Up here, because a floating button would lie over a card's Confirm.
         <Wrap>

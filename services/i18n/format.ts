@@ -16,6 +16,7 @@ const DAY_PATTERNS = {
   dayMonth: 'D MMM',
   monthYear: 'MMMM YYYY',
   month: 'MMM',
+  monthLong: 'MMMM',
   weekday: 'ddd',
   weekdayLong: 'dddd',
   number: 'D',
@@ -44,8 +45,7 @@ export const usesTwentyFourHours = (clockStyle: Preferences['clockStyle']): bool
   clockStyle === 'system' ? conventions().twentyFourHours : clockStyle === '24';
 
 /** 0 is Sunday. */
-export const firstWeekdayFrom = (chosen: number | null): number =>
-  chosen ?? conventions().firstWeekday;
+export const firstWeekdayFrom = (chosen: number | null): number => chosen ?? conventions().firstWeekday;
 
 export type Format = {
   twentyFourHours: boolean;

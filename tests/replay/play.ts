@@ -9,7 +9,7 @@ import { readDatabase } from '@/services/database';
 import { deleteActivity, saveActivity } from '@/store/activities';
 import { currentEvaluated } from '@/store/app';
 import { confirmDose, deleteIntake, saveIntake } from '@/store/intakes';
-import { addRefill, hideMedication, saveMedication, showMedication } from '@/store/medications';
+import { addRefill, hideMedication, saveMedication } from '@/store/medications';
 import { deletePartner, savePartner } from '@/store/partners';
 import { updateProfile } from '@/store/profile';
 import { Refusal } from '@/store/refusal';
@@ -83,7 +83,7 @@ const ACTIONS = {
       }),
     ),
   hide: ({ med }) => hideMedication(med),
-  show: ({ med }) => showMedication(med),
+  show: ({ med }) => saveMedication(med, {}),
   confirm: async ({ med, source = 'app' }) => {
     const outcome = await confirmDose({ medication: med, source });
     const asked = outcome.type === 'ask' && source === 'app';

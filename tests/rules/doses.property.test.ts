@@ -5,7 +5,7 @@ import { dayOf, instantOf } from '@/rules/time';
 import { readDatabase } from '@/services/database';
 import { currentEvaluated } from '@/store/app';
 import { confirmDose, deleteIntake, saveIntake } from '@/store/intakes';
-import { addRefill, hideMedication, saveMedication, showMedication } from '@/store/medications';
+import { addRefill, hideMedication, saveMedication } from '@/store/medications';
 import { INTAKE_SOURCES } from '@/types/medication';
 import { clock } from '../support/clock';
 import { freshInstall, openAppAt } from '../support/device';
@@ -75,7 +75,7 @@ const ACTIONS = {
   zone: (step) => clock.setZone(step.zone),
   retime: (step) => saveMedication('art', { times: step.times }),
   hide: () => hideMedication('art'),
-  show: () => showMedication('art'),
+  show: () => saveMedication('art', {}),
   refill: () => addRefill('art', 5),
 };
 
