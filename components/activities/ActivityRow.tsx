@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat, useZone } from '@/hooks/useFormat';
 import { exemptionOf } from '@/rules/exposure';
-import { dayOf } from '@/rules/time';
 import { t } from '@/services/i18n';
 import { useEvaluated } from '@/store/app';
 import { themedStyles } from '@/theme';
@@ -19,17 +18,17 @@ import { IconTile } from '../IconTile';
 import { TrustedBadge } from '../partners/TrustedBadge';
 import { Touch } from '../Touch';
 import { Wrap } from '../Wrap';
+import { recordedTimeText } from './recordedTime';
 import { encounterTitle, isolated } from './titles';
 
 type Props = { activity: Encounter & { placeLabel?: string | null } };
 
 /** An activity as a card that opens its detail. */
 export const ActivityRow = ({ activity }: Props): ReactElement => {
-  const { id, at, solo, placeLabel } = activity;
+  const { id, solo, placeLabel } = activity;
   const styles = useStyles();
   const navigation = useNavigation();
-  const format = useFormat();
-  const day = format.day(dayOf(at, useZone()));
+  const when = recordedTimeText(activity, useFormat(), useZone());
   const warning = useEvaluated(
     ({ situation }) =>
       situation.warnings.find(({ activityId, dismissed }) => activityId === id && !dismissed)?.kind,
@@ -46,8 +45,8 @@ export const ActivityRow = ({ activity }: Props): ReactElement => {
         <AppText variant="strong" numberOfLines={2}>
           {encounterTitle(activity)}
         </AppText>
-        <AppText variant="small" color="muted" tabular numberOfLines={2}>
-          {[day, format.time(at), ...(placeLabel ? [isolated(placeLabel)] : [])].join(' · ')}
+        <AppText variant="small" color="muted" tabular numberOfLines={3}>
+          {[when, ...(placeLabel ? [isolated(placeLabel)] : [])].join(' · ')}
         </AppText>
         {(trusted || warning || windowOpen) && (
           <Wrap style={styles.badges}>

@@ -2,6 +2,7 @@
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plane from 'lucide-react-native/icons/plane';
 import X from 'lucide-react-native/icons/x';
+import { elsewhereText } from '@/components/activities/recordedTime';
 import { encounterTitle, isolated } from '@/components/activities/titles';
 import { appointmentTypeName } from '@/components/appointments/titles';
 import { type Icon, RECORD_ICONS } from '@/components/icons';
@@ -83,17 +84,7 @@ const partsOf = (entry: TimelineEntry): Parts => {
   }
 };
 
-/** "+9", "−3:30" */
-const offsetText = (minutes: number): string => {
-  const size = Math.abs(minutes);
-  const part = size % 60 === 0 ? '' : `:${String(size % 60).padStart(2, '0')}`;
-  return `${minutes < 0 ? '−' : '+'}${Math.floor(size / 60)}${part}`;
-};
-
 export const entryWording = (entry: TimelineEntry, zone: Zone): EntryWording => {
   const { details, ...parts } = partsOf(entry);
-  const elsewhere =
-    entry.utcOffset !== zone.offsetAt(entry.at) &&
-    t('calendar.entry.offset', { offset: offsetText(entry.utcOffset) });
-  return { ...parts, detail: [...details, elsewhere].filter(Boolean).join(' · ') };
+  return { ...parts, detail: [...details, elsewhereText(entry, zone)].filter(Boolean).join(' · ') };
 };

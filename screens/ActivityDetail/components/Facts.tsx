@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { recordedTimeText } from '@/components/activities/recordedTime';
 import { encounterTitle, peopleText } from '@/components/activities/titles';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -14,20 +15,20 @@ import { TRUST_ICON } from '@/components/partners/TrustedBadge';
 import { Row } from '@/components/Row';
 import type { ActivityRecord } from '@/db/activityRecord';
 import { useFormat, useZone } from '@/hooks/useFormat';
-import { dayOf } from '@/rules/time';
 import { t } from '@/services/i18n';
 
 type Props = { activity: ActivityRecord };
 
 export const Heading = ({ activity }: Props): ReactElement => {
-  const format = useFormat();
-  const day = dayOf(activity.at, useZone());
+  const when = recordedTimeText(activity, useFormat(), useZone());
   return (
     <Card style={styles.heading}>
       <IconTile icon={RECORD_ICONS[activity.solo ? 'solo' : 'partnered']} />
       <View style={styles.title}>
         <AppText variant="heading">{encounterTitle(activity)}</AppText>
-        <AppText color="muted" tabular>{`${format.day(day)} · ${format.time(activity.at)}`}</AppText>
+        <AppText color="muted" tabular>
+          {when}
+        </AppText>
       </View>
     </Card>
   );

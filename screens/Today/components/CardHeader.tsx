@@ -19,6 +19,7 @@ import { useFormat, useToday } from '@/hooks/useFormat';
 import { useMedicationActions } from '@/hooks/useMedicationActions';
 import { timesOn } from '@/rules/daily';
 import { t } from '@/services/i18n';
+import { usePreferences } from '@/store/preferences';
 import type { Tone } from '@/theme';
 import { SPACE } from '@/theme/tokens';
 import type { Intake, Regimen } from '@/types/medication';
@@ -55,6 +56,7 @@ export const CardHeader = ({ regimen, lastIntake, tint }: Props): ReactElement =
   const { navigate } = useNavigation();
   const { hide } = useMedicationActions();
   const format = useFormat();
+  const counting = usePreferences(({ showPillCounter }) => showPillCounter);
   const medication = regimen.kind;
   const name = t(`common.medication.${medication}`);
   const line = doseLine(regimen, useToday());
@@ -77,12 +79,14 @@ export const CardHeader = ({ regimen, lastIntake, tint }: Props): ReactElement =
             () => navigate('IntakeEditor', { id: lastIntake.id }),
             t('today.card.lastTaken', { when: format.when(lastIntake.takenAt) }),
           )}
-        {action(PackagePlus, t('today.sheet.refill'), () =>
-          navigate('PillCount', { medication, action: 'refill' }),
-        )}
-        {action(Hash, t('today.sheet.correct'), () =>
-          navigate('PillCount', { medication, action: 'correct' }),
-        )}
+        {counting &&
+          action(PackagePlus, t('today.sheet.refill'), () =>
+            navigate('PillCount', { medication, action: 'refill' }),
+          )}
+        {counting &&
+          action(Hash, t('today.sheet.correct'), () =>
+            navigate('PillCount', { medication, action: 'correct' }),
+          )}
         {action(SlidersHorizontal, t('today.sheet.edit'), () =>
           navigate('MedicationSetup', { kind: medication }),
         )}

@@ -85,11 +85,11 @@ export const DoseCard = memo(function DoseCard({ kind }: Props): ReactElement | 
 
 const OUTLINE = 2;
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, textScale }) => ({
   card: { borderWidth: OUTLINE, borderColor: 'transparent', padding: SPACE.lg - OUTLINE },
   due: { borderColor: colors.accent },
   state: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2 },
   label: { flexShrink: 1 },
   dose: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * textScale },
 }));
