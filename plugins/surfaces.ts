@@ -43,7 +43,8 @@ const WIDGETS: Widget[] = [
 
 const extensionsWanted = (): boolean => {
   const setting = process.env.TEND_EXTENSIONS?.trim().toLowerCase() || 'on';
-  if (setting !== 'on' && setting !== 'off') throw new Error(`TEND_EXTENSIONS must be "on" or "off", not "${setting}"`);
+  if (setting !== 'on' && setting !== 'off')
+    throw new Error(`TEND_EXTENSIONS must be "on" or "off", not "${setting}"`);
   return setting === 'on';
 };
 
@@ -74,7 +75,11 @@ const withoutModule: ConfigPlugin = (config) =>
     }),
     (mod) => {
       const line = /(expoAutolinking\.exclude = .*\n)?(expoAutolinking\.useExpoModules\(\))/;
-      mod.modResults.contents = replaced(mod.modResults.contents, line, `expoAutolinking.exclude = ${UNLINKED}\n$2`);
+      mod.modResults.contents = replaced(
+        mod.modResults.contents,
+        line,
+        `expoAutolinking.exclude = ${UNLINKED}\n$2`,
+      );
       return mod;
     },
   );
@@ -86,7 +91,10 @@ const withLockScreenWidget: ConfigPlugin = (config) =>
     async (mod) => {
       const name = `widgetprovider_${TASK_WIDGET.toLowerCase()}.xml`;
       const file = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml', name);
-      await writeFile(file, replaced(await readFile(file, 'utf8'), /"home_screen[^"]*"/, '"home_screen|keyguard"'));
+      await writeFile(
+        file,
+        replaced(await readFile(file, 'utf8'), /"home_screen[^"]*"/, '"home_screen|keyguard"'),
+      );
       return mod;
     },
   ]);
@@ -102,7 +110,11 @@ const withExtensions: ConfigPlugin = (config) =>
         'com.apple.security.application-groups': [`group.${config.ios?.bundleIdentifier}`],
       },
     },
-    plugins: [...(config.plugins ?? []), '@bacons/apple-targets', ['react-native-android-widget', { widgets: WIDGETS }]],
+    plugins: [
+      ...(config.plugins ?? []),
+      '@bacons/apple-targets',
+      ['react-native-android-widget', { widgets: WIDGETS }],
+    ],
   });
 
 /** Reminders, and unless TEND_EXTENSIONS is "off", the widgets, the control and the live status. */

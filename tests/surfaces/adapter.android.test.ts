@@ -1,0 +1,3 @@
+import { describeAdapter } from './adapter';
+
+describe('expo-notifications on android', () => describeAdapter('android'));
