@@ -60,17 +60,14 @@ test('late pills, a condom and a passed PEP deadline each get their banner, at t
   await expectWholeWords(page, 'largest-test');
 });
 
-test('Today asks for a notification permission that was never given', async ({ page }) => {
+test('Today asks for notifications, and the pill counter and adherence can be hidden', async ({ page }) => {
   await recordNotifications(page, 'default');
   await openWithMonth(page);
   await expect(text(page, /^Allow notifications to be reminded/)).toBeVisible();
   await expectWholeWords(page, 'permission');
   await button(page, 'Allow notifications').click();
   await expect(text(page, 'Reminders are off')).toBeHidden();
-});
 
-test('the pill counter and the adherence rate can be hidden everywhere', async ({ page }) => {
-  await openWithMonth(page);
   await expect(doseCard(page, 'ART')).toContainText('42 pills left');
   await openTab(page, 'Health');
   await expect(adherenceCard(page, 'ART')).toBeVisible();
