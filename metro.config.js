@@ -17,9 +17,7 @@ const substitute = (name, platform) => {
   // `npm run demo` swaps the root component, so no release build holds any of the demo.
   if (process.env.TEND_DEMO && name === './App') return './bench/DemoApp';
   // The same icons as plain SVG, which a browser draws without react-native-svg.
-  return platform === 'web'
-    ? name.replace(/^lucide-react-native\/icons\//, 'lucide-react/dist/esm/icons/')
-    : name;
+  return platform === 'web' ? name.replace(/^lucide-react-native\/icons\//, 'lucide-react/icons/') : name;
 };
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, substitute(name, platform), platform);
