@@ -221,5 +221,5 @@ test('a long list loads more as it is scrolled', async ({ page }) => {
   await expect(async () => {
     await rows(page).last().scrollIntoViewIfNeeded();
     await expect(activityRow(page, 'Oldest')).toBeVisible({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
 });

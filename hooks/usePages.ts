@@ -1,10 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Db } from '@/db/sql';
 import { useApp } from '@/store/app';
 import { type Query, useQuery } from './useQuery';
 
-/** The first page is one screenful, so that a long list appears as fast as a short one. */
+/** One screenful comes first, so that a long list appears as fast as a short one. The rest of its page follows. */
 const FIRST_PAGE = 6;
+const REST_DELAY = 100;
 const PAGE_SIZE = 30;
 
 /** Reads up to `limit` matching rows that follow `after`. */
@@ -35,6 +36,13 @@ export const usePages = <Filter, Row>(
   const [asked, setAsked] = useState({ read, count: FIRST_PAGE });
   const count = asked.read === read ? asked.count : FIRST_PAGE;
   const query = useQuery(useCallback((db) => read(db, count), [read, count]));
+  // A screenful may not scroll, and then the list would never ask for more.
+  const hasRest = count === FIRST_PAGE && query.data?.length === FIRST_PAGE;
+  useEffect(() => {
+    if (!hasRest) return;
+    const timer = setTimeout(() => setAsked({ read, count: PAGE_SIZE }), REST_DELAY);
+    return () => clearTimeout(timer);
+  }, [hasRest, read]);
   const loadMore = (): void => {
     if (query.data?.length === count) setAsked({ read, count: count + PAGE_SIZE });
   };
