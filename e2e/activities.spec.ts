@@ -219,7 +219,8 @@ test('a long list loads more as it is scrolled', async ({ page }) => {
   await expect(text(page, 'total 32')).toBeVisible();
   await expect(activityRow(page, 'Oldest')).toBeHidden();
   await expect(async () => {
-    await rows(page).last().scrollIntoViewIfNeeded();
+    await page.mouse.move(195, 400);
+    for (const distance of [-100, 1500]) await page.mouse.wheel(0, distance);
     await expect(activityRow(page, 'Oldest')).toBeVisible({ timeout: 500 });
   }).toPass({ timeout: 20_000 });
 });

@@ -146,7 +146,10 @@ test('a second tab says so and takes over later, and a reload is never taken for
   await expect(text(second, 'Tend is open in another tab')).toBeVisible();
   await expectAccessible(second, 'second-tab');
 
-  for (const waitUntil of ['commit', 'domcontentloaded', 'load', 'commit']) await page.reload({ waitUntil });
+  for (const waitUntil of ['commit', 'domcontentloaded', 'load', 'commit']) {
+    // The browser refuses a reload while the page is between two documents.
+    await expect(() => page.reload({ waitUntil })).toPass({ timeout: 15_000 });
+  }
   await expect(doseCard(page, 'PrEP')).toBeVisible();
 
   await closeApp(page);

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { Db } from '@/db/sql';
 import { useApp } from '@/store/app';
 import { type Query, useQuery } from './useQuery';
@@ -30,7 +31,7 @@ const pageReader = <Filter, Row>(
 export const usePages = <Filter, Row>(
   list: List<Filter, Row>,
   filter: Filter,
-): { query: Query<Row[]>; loadMore: () => void } => {
+): { query: Query<Row[]>; onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void } => {
   const key = JSON.stringify(filter);
   const read = useMemo(() => pageReader(list, JSON.parse(key) as Filter), [list, key]);
   const [asked, setAsked] = useState({ read, count: FIRST_PAGE });
@@ -43,8 +44,10 @@ export const usePages = <Filter, Row>(
     const timer = setTimeout(() => setAsked({ read, count: PAGE_SIZE }), REST_DELAY);
     return () => clearTimeout(timer);
   }, [hasRest, read]);
-  const loadMore = (): void => {
-    if (query.data?.length === count) setAsked({ read, count: count + PAGE_SIZE });
+  // `onEndReached` fires once per content length, so a call that is missed would end the list for good.
+  const onScroll = ({ nativeEvent: scroll }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const nearEnd = scroll.contentSize.height - scroll.contentOffset.y < 3 * scroll.layoutMeasurement.height;
+    if (nearEnd && query.data?.length === count) setAsked({ read, count: count + PAGE_SIZE });
   };
-  return { query, loadMore };
+  return { query, onScroll };
 };

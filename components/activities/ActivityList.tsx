@@ -22,13 +22,13 @@ const drawRow: ListRenderItem<ListedActivity> = ({ item }) => <ActivityRow activ
 
 /** The matching activities, newest first, for a `Page` with `scroll={false}`. */
 export const ActivityList = ({ filter, header, empty }: Props): ReactElement => {
-  const { query, loadMore } = usePages(listActivities, filter);
+  const { query, onScroll } = usePages(listActivities, filter);
   return (
     <FlatList
       tabIndex={0}
       data={query.data ?? []}
       renderItem={drawRow}
-      onEndReached={loadMore}
+      onScroll={onScroll}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[PAGE_CONTENT, styles.content]}

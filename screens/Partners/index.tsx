@@ -18,7 +18,7 @@ export const PartnersScreen = (): ReactElement => {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<PartnerFilter>({});
   const { data: anyone } = useQuery(hasPartners);
-  const { query, loadMore } = usePages(listPartners, filter);
+  const { query, onScroll } = usePages(listPartners, filter);
   const open = useCallback((id: string) => navigation.navigate('PartnerDetail', { id }), [navigation]);
   const add = (): void => {
     // A filter left on could hide the new partner, who would then seem not to be saved.
@@ -40,7 +40,7 @@ export const PartnersScreen = (): ReactElement => {
       <FlatList
         data={query.data}
         renderItem={({ item }) => <PartnerRow partner={item} onOpen={open} />}
-        onEndReached={loadMore}
+        onScroll={onScroll}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[PAGE_CONTENT, styles.rows]}
